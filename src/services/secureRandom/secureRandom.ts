@@ -1,0 +1,3 @@
+export interface SecureRandom {
+  getRandomBytes(byteCount: number): Promise<Uint8Array>;
+}
