@@ -1,0 +1,34 @@
+import { Ledger } from '../../src/payroll/ledger';
+import { toKurus, toLira } from '../../src/payroll/money';
+import { BUNDLED_TAX_TABLES } from '../../src/payroll/taxTables';
+import { createCaseRecords, type PayrollCase } from './caseFile';
+
+/** Lines whose key ends in `Count` are plain numbers; the others are kuruş in `actual` and lira in `expected`. */
+function compareLines(
+  subject: string,
+  expected: Record<string, number>,
+  actual: object,
+  tolerance: number,
+): string[] {
+  return Object.entries(expected).flatMap(([key, expectedValue]) => {
+    const storedValue: unknown = Reflect.get(actual, key);
+    if (typeof storedValue !== 'number') {
+      return [`${subject} ${key}: expected ${expectedValue}, received no value`];
+    }
+    const actualValue = key.endsWith('Count') ? storedValue : toLira(storedValue);
+    const isWithinTolerance = Math.abs(toKurus(actualValue) - toKurus(expectedValue)) <= toKurus(tolerance);
+    return isWithinTolerance ? [] : [`${subject} ${key}: expected ${expectedValue}, received ${actualValue}`];
+  });
+}
+
+/** Returns one message per line that misses its expected value. */
+export function checkCase(payrollCase: PayrollCase): string[] {
+  const { expected, tolerance = 0 } = payrollCase;
+  const ledger = new Ledger(createCaseRecords(payrollCase), BUNDLED_TAX_TABLES);
+  if (expected === undefined) {
+    return ['the case has no expected values'];
+  }
+  return Object.entries(expected).flatMap(([month, lines]) =>
+    compareLines(month, lines, ledger.findCalculation(month)?.result ?? {}, tolerance),
+  );
+}

@@ -1,0 +1,70 @@
+import type { MonthKey } from './dates';
+import type { ExpandedItem, ItemCategory, ItemFields, PayrollRecords, RecurringItem } from './types';
+
+type ItemRecords = Pick<PayrollRecords, 'items' | 'recurringItems' | 'recurringItemOverrides'>;
+
+/** An item's fields as they apply in one month, after any override. */
+export interface ItemOccurrence {
+  source: ExpandedItem['source'];
+  id: number;
+  fields: ItemFields;
+  isSkipped: boolean;
+}
+
+export function isBonusCategory(category: ItemCategory): boolean {
+  return category === 'premium' || category === 'bonus';
+}
+
+export function isRecurringIn(item: RecurringItem, month: MonthKey): boolean {
+  return item.startMonth <= month && (item.endMonth === null || month <= item.endMonth);
+}
+
+/** Lists the recurring items of `month`, skipped ones included, and then its one-off items. */
+export function listItemOccurrences(records: ItemRecords, month: MonthKey): ItemOccurrence[] {
+  const recurringOccurrences = records.recurringItems
+    .filter((item) => isRecurringIn(item, month))
+    .map((item): ItemOccurrence => {
+      const override = records.recurringItemOverrides.find(
+        (candidate) => candidate.recurringItemId === item.id && candidate.month === month,
+      );
+      return {
+        source: 'recurring',
+        id: item.id,
+        fields: override ?? item,
+        isSkipped: override?.isSkipped ?? false,
+      };
+    });
+  const oneOffOccurrences = records.items
+    .filter((item) => item.month === month)
+    .map((item): ItemOccurrence => ({ source: 'oneOff', id: item.id, fields: item, isSkipped: false }));
+  return [...recurringOccurrences, ...oneOffOccurrences];
+}
+
+/** `countWorkedDays` is called only for an item whose day count follows the calendar. */
+export function expandItem(
+  { source, id, fields }: ItemOccurrence,
+  countWorkedDays: () => number,
+): ExpandedItem {
+  const { kind, category, label, amount, amountType, taxable, isDailyRate, hasMealExemption } = fields;
+  const dayCount = isDailyRate || hasMealExemption ? (fields.dayCount ?? countWorkedDays()) : 0;
+  return {
+    source,
+    id,
+    kind,
+    category,
+    label,
+    amount: isDailyRate ? amount * dayCount : amount,
+    amountType,
+    taxable,
+    mealDayCount: hasMealExemption ? dayCount : null,
+  };
+}
+
+/** Sums the payslip amounts of the items that satisfy `predicate`. */
+export function sumItemAmounts(
+  items: ExpandedItem[],
+  itemAmounts: number[],
+  predicate: (item: ExpandedItem) => boolean,
+): number {
+  return items.reduce((total, item, index) => total + (predicate(item) ? (itemAmounts[index] ?? 0) : 0), 0);
+}
