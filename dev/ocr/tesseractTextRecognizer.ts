@@ -1,18 +1,25 @@
 import type { Line } from 'tesseract.js';
 
+import { findMedian } from '../../src/payslip/parser/layout/statistics';
 import type { TextBox } from '../../src/payslip/types';
 import type { TextRecognizer } from '../../src/services/textRecognizer/textRecognizer';
 import { cleanImage } from './cleanImage';
 import { OCR_ASSET_PATH } from './ocrAssets';
 
+/** Tesseract sometimes stretches a word's box into the next line. */
+const MAX_HEIGHT_RATIO = 1.6;
+
 function listWordBoxes({ words }: Line): TextBox[] {
-  return words.map(({ text, bbox }) => ({
+  const boxes = words.map(({ text, bbox }) => ({
     text,
     x: (bbox.x0 + bbox.x1) / 2,
     y: (bbox.y0 + bbox.y1) / 2,
     width: bbox.x1 - bbox.x0,
     height: bbox.y1 - bbox.y0,
   }));
+  const y = findMedian(boxes, (box) => box.y);
+  const height = findMedian(boxes, (box) => box.height);
+  return boxes.map((box) => (box.height > height * MAX_HEIGHT_RATIO ? { ...box, y, height } : box));
 }
 
 /** The browser's stand-in for ML Kit. */

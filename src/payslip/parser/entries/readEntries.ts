@@ -1,0 +1,92 @@
+import { toKurus } from '../../../payroll/money';
+import { classifyTags, hasAnyTag, hasOnlyTags, joinTags, type Tags } from '../labels/classifyLabel';
+import { SUBJECT_TAGS, type Concept } from '../labels/labelRules';
+import { isAmountCell, type AmountCell, type Cell, type TextCell } from '../layout/cells';
+import { classifyInContext, isGenericLabel } from './classifyInContext';
+import { findColumnLabels } from './columnLabels';
+import { findColumnQualifiers } from './columnQualifiers';
+import type { Entry } from './entry';
+import { findMergedCellTags, findSectionTags } from './groups';
+import { splitIntoRuns, type Run } from './runs';
+
+/** Days, hours and rates are often printed with two decimals, like amounts. */
+const MAX_QUANTITY = toKurus(400);
+const QUANTITY_STEP = toKurus(0.25);
+const TIMED_CONCEPTS: Concept[] = ['basePay', 'basePart', 'overtimeTotal', 'overtimePart', 'absenceCut'];
+
+type PageEntry = Omit<Entry, 'isOcr'>;
+
+function resemblesQuantity(amount: number): boolean {
+  return amount > 0 && amount <= MAX_QUANTITY && amount % QUANTITY_STEP === 0;
+}
+
+function createEntry({ amount, y }: AmountCell, label: TextCell | undefined, tags = label?.tags): PageEntry {
+  const { concept, isTentative } = classifyTags(tags ?? new Set());
+  return { amount, y, label: label?.text ?? '', concept, isTentative };
+}
+
+/** Returns the run's amounts with their column headers, without the days, hours, rates and unit prices. */
+function listAmounts(run: Run, rows: Cell[][]): { cell: AmountCell; column?: Tags }[] {
+  const columns = findColumnQualifiers(run, rows);
+  return run.numbers
+    .flatMap((cell, index) => (isAmountCell(cell) ? { cell, column: columns[index] } : []))
+    .filter(({ cell, column }, index, amounts) => {
+      const isSmall = cell.amount <= MAX_QUANTITY;
+      if (column && column.size > 0) {
+        return !(isSmall && column.has('quantity')) && !(column.has('unitRate') && amounts.length > 1);
+      }
+      return index === amounts.length - 1 || !resemblesQuantity(cell.amount);
+    });
+}
+
+function readRun(run: Run, label: TextCell, rows: Cell[][], runRows: Run[][]): PageEntry[] {
+  const amounts = listAmounts(run, rows);
+  if (amounts.length === 0) {
+    return [];
+  }
+  const section = findSectionTags(run, runRows);
+  const group = isGenericLabel(label.tags) ? findMergedCellTags(label, runRows.flat()) : undefined;
+  const entries = amounts.map(({ cell, column }): PageEntry => {
+    const { concept, isTentative } = classifyInContext(label.tags, { column, group, section });
+    return { ...createEntry(cell, label), concept, isTentative };
+  });
+
+  const rivals = (entry: PageEntry): PageEntry[] =>
+    entries.filter((other) => other.concept === entry.concept && other.amount !== entry.amount);
+  return entries.flatMap((entry) => {
+    if (rivals(entry).length === 0 || entry.concept === 'ignored') {
+      return entry;
+    }
+    // Without headers, a row such as `SGK 50.000,00 7.000,00 10.875,00` may hold a base and both shares.
+    const tentative = { ...entry, isTentative: true };
+    const isLargest = rivals(entry).every((rival) => rival.amount < entry.amount);
+    if (hasAnyTag(label.tags, SUBJECT_TAGS) && isLargest) {
+      return { ...tentative, concept: classifyTags(joinTags(label.tags, ['base'])).concept };
+    }
+    return TIMED_CONCEPTS.includes(entry.concept) && !isLargest ? [] : tentative;
+  });
+}
+
+/** Returns every amount of a page with its label, from top to bottom. */
+export function readEntries(rows: Cell[][], isOcr: boolean): Entry[] {
+  const columnLabels = findColumnLabels(rows);
+  const runRows = rows.map(splitIntoRuns);
+  const entries = runRows.flat().flatMap((run) => {
+    const { label } = run;
+    const amounts = run.numbers.filter(isAmountCell);
+    if (
+      label &&
+      hasOnlyTags(label.tags, ['quantity']) &&
+      amounts.every(({ amount }) => amount <= MAX_QUANTITY)
+    ) {
+      return [];
+    }
+    if (!label || amounts.some((cell) => columnLabels.has(cell))) {
+      return amounts.map((cell) => createEntry(cell, columnLabels.get(cell)));
+    }
+    return readRun(run, label, rows, runRows);
+  });
+  return entries
+    .filter(({ concept, amount }) => !(TIMED_CONCEPTS.includes(concept) && resemblesQuantity(amount)))
+    .map((entry) => ({ ...entry, isOcr }));
+}

@@ -1,0 +1,97 @@
+import type { Kurus } from '../../../payroll/money';
+import type { Entry } from '../entries/entry';
+import type { Concept } from '../labels/labelRules';
+import {
+  confirmReading,
+  listAmounts,
+  listGuesses,
+  listReadings,
+  listSubsetSums,
+  matchesAny,
+  sumParts,
+  type Reading,
+} from './readings';
+
+export interface Earnings {
+  basePay?: Reading;
+  absenceCut?: Reading;
+  overtimeTotal?: Reading;
+  /** True when the earnings add up to the gross total. */
+  isBalanced: boolean;
+}
+
+/** Returns the readings of a line that is printed as a total, as parts, or as both. */
+function listLineReadings(entries: Entry[], totalConcept: Concept, partConcept: Concept): Reading[] {
+  const totals = listReadings(entries, totalConcept);
+  const partSum = sumParts(entries, partConcept);
+  if (!partSum) {
+    return totals;
+  }
+  const parts = listAmounts(entries, partConcept).filter(Boolean);
+  // A total whose label reads like that of a part.
+  const subtotals = parts.filter((part) => parts.length > 1 && matchesAny(part, [partSum.amount - part]));
+  if (totals.length === 0) {
+    return [...subtotals.map((amount) => ({ ...partSum, amount })).slice(0, 1), partSum];
+  }
+  // `Normal Kazanç` is the whole base pay on some payslips, and one of its parts on others.
+  return [
+    ...totals.map((total) => ({ ...total, isConfirmed: matchesAny(total.amount, [partSum.amount]) })),
+    ...listGuesses([partSum.amount, totals[0]!.amount + partSum.amount]),
+  ];
+}
+
+/** Chooses the base pay, the absence cut and the overtime so that the earnings add up to `grossTotal`. */
+export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined): Earnings {
+  const baseReadings = listLineReadings(entries, 'basePay', 'basePart');
+  const overtimeReadings = listLineReadings(entries, 'overtimeTotal', 'overtimePart');
+  const contractRates = listAmounts(entries, 'contractRate', 'plainGross');
+  const cutSum = sumParts(entries, 'absenceCut');
+  const cut = cutSum?.amount ? cutSum : undefined;
+  // The contract rate is this month's pay only when the earnings add up with it.
+  const baseOptions = baseReadings.length > 0 ? baseReadings : listGuesses(contractRates);
+  const extras = listAmounts(entries, 'extraEarning');
+
+  const findBalance = (extraSums: Kurus[]): Earnings | undefined => {
+    for (const basePay of baseOptions) {
+      for (const overtimeTotal of overtimeReadings.length > 0 ? overtimeReadings : [undefined]) {
+        for (const absenceCut of cut ? [undefined, cut] : [undefined]) {
+          const wages = basePay.amount - (absenceCut?.amount ?? 0) + (overtimeTotal?.amount ?? 0);
+          if (extraSums.some((extraSum) => matchesAny(wages + extraSum, [grossTotal ?? 0]))) {
+            return { basePay, overtimeTotal, absenceCut, isBalanced: true };
+          }
+        }
+      }
+    }
+    return undefined;
+  };
+
+  const balance = findBalance(listSubsetSums(extras));
+  if (balance) {
+    // A gross total alone says nothing of the base pay when other earnings are printed.
+    const isRepeatedTotal =
+      baseReadings.length === 0 && balance.basePay?.amount === grossTotal && extras.some(Boolean);
+    return {
+      basePay: isRepeatedTotal ? undefined : confirmReading(balance.basePay, true),
+      absenceCut: confirmReading(balance.absenceCut, true),
+      overtimeTotal: confirmReading(balance.overtimeTotal, true),
+      isBalanced: true,
+    };
+  }
+
+  // An unknown label may be a misread part of either line, so a sum of parts stays unconfirmed.
+  const looseBalance = findBalance(listSubsetSums([...extras, ...listAmounts(entries, 'unknown')]));
+  const { basePay, overtimeTotal, absenceCut } = looseBalance ?? {
+    basePay: baseReadings[0],
+    overtimeTotal: overtimeReadings[0],
+    absenceCut: cut && { ...cut, isAmbiguous: true },
+  };
+  const isBalanced = looseBalance !== undefined;
+  const confirmTotal = (reading: Reading | undefined, totals: Kurus[]): Reading | undefined =>
+    confirmReading(reading, isBalanced && totals.includes(reading?.amount ?? 0));
+  return {
+    basePay: confirmTotal(basePay, [...listAmounts(entries, 'basePay'), ...contractRates]),
+    overtimeTotal: confirmTotal(overtimeTotal, listAmounts(entries, 'overtimeTotal')),
+    absenceCut: confirmReading(absenceCut, isBalanced),
+    isBalanced,
+  };
+}

@@ -1,0 +1,144 @@
+import type { MonthKey } from '../../../payroll/dates';
+import type { Kurus } from '../../../payroll/money';
+import { PAYSLIP_LINE_KEYS, type ParsedPayslip, type PayslipLineKey } from '../../types';
+import type { Entry } from '../entries/entry';
+import {
+  chooseReading,
+  confirmReading,
+  listAmounts,
+  listGuesses,
+  listReadings,
+  matchesAny,
+  type Reading,
+} from './readings';
+import { resolveContributions } from './resolveContributions';
+import { resolveEarnings } from './resolveEarnings';
+import { resolveNetPay } from './resolveNetPay';
+import { resolveCumulativeBase, resolveTaxBase } from './resolveTaxBases';
+import { findStatute, type Statute } from './statute';
+import {
+  findExemptions,
+  listFullIncomeTaxes,
+  listIncomeTaxOptions,
+  listStampDutyOptions,
+  type TaxOption,
+} from './taxOptions';
+
+type Readings = Partial<Record<PayslipLineKey, Reading>>;
+
+/** Beyond these shares of the gross total, an unconfirmed amount more likely belongs to another label. */
+const PLAUSIBLE_SHARES: Partial<Record<PayslipLineKey, [min: number, max: number]>> = {
+  basePay: [0.02, 30],
+  overtimeTotal: [0, 0.9],
+  sgkBase: [0.05, 10],
+  sgkWorker: [0.005, 0.19],
+  unemployment: [0, 0.018],
+  taxBase: [0.05, 1.1],
+  incomeTax: [0, 0.42],
+  taxBeforeExemption: [0, 0.42],
+  stampDuty: [0, 0.03],
+  net: [0.02, 1.2],
+};
+
+/** The tax before the exemption, the exemption and the payable tax confirm each other. */
+function resolveExemption(
+  entries: Entry[],
+  statute: Statute,
+  incomeTax: TaxOption | undefined,
+  fullTaxes: Kurus[],
+): Pick<Readings, 'taxBeforeExemption' | 'minWageTaxExemption'> {
+  const payable = incomeTax?.amount ?? 0;
+  const exemptions = findExemptions(entries, statute).tax;
+  const labelledReadings = listReadings(entries, 'taxBeforeExemption');
+  const plainReadings = listReadings(entries, 'plainIncomeTax').filter(
+    (reading) => incomeTax && reading.amount > payable && !reading.isAmbiguous,
+  );
+  const subtractedReadings = listGuesses([incomeTax?.amountBeforeExemption ?? 0]);
+  const taxBeforeExemption = chooseReading(
+    labelledReadings.length > 0 ? labelledReadings : [...plainReadings, ...subtractedReadings],
+    [...fullTaxes, ...exemptions.map(({ amount }) => payable + amount)],
+  );
+  const differences = [taxBeforeExemption?.amount ?? 0, ...fullTaxes].map((fullTax) => fullTax - payable);
+  return {
+    taxBeforeExemption,
+    minWageTaxExemption: chooseReading(exemptions, [...differences, ...statute.taxExemptions]),
+  };
+}
+
+function isPlausible(key: PayslipLineKey, amount: Kurus, grossTotal = 0): boolean {
+  const [minShare, maxShare] = PLAUSIBLE_SHARES[key] ?? [0, Infinity];
+  return grossTotal === 0 || (amount >= grossTotal * minShare && amount <= grossTotal * maxShare);
+}
+
+/** A text layer is exact, so a clear label suffices. A recognized amount also needs arithmetic to agree. */
+function toParsedLines(readings: Readings, isOcr: boolean): ParsedPayslip['lines'] {
+  const lines: ParsedPayslip['lines'] = {};
+  for (const key of PAYSLIP_LINE_KEYS) {
+    const reading = readings[key];
+    if (reading) {
+      const isClear =
+        !isOcr && !reading.isAmbiguous && isPlausible(key, reading.amount, readings.grossTotal?.amount);
+      lines[key] = { amount: reading.amount, isUncertain: !reading.isConfirmed && !isClear };
+    }
+  }
+  return lines;
+}
+
+/** Chooses the amount of each line from the entries of one payslip. */
+export function resolveLines(
+  entries: Entry[],
+  month: MonthKey | null,
+): Pick<ParsedPayslip, 'lines' | 'isUnemploymentMerged'> {
+  const statute = findStatute(month);
+  const contributions = resolveContributions(entries, statute);
+  const taxBase = resolveTaxBase(entries, contributions);
+  const fullTaxes = taxBase ? listFullIncomeTaxes(entries, statute, taxBase.amount) : [];
+  const netPay = resolveNetPay(entries, {
+    contributions,
+    incomeTaxOptions: listIncomeTaxOptions(entries, statute, fullTaxes),
+    stampDutyOptions: listStampDutyOptions(entries, statute),
+  });
+  const { grossTotal, incomeTax, isWithholdingConfirmed } = netPay;
+  const earnings = resolveEarnings(entries, grossTotal?.amount);
+  const exemption = resolveExemption(entries, statute, incomeTax, fullTaxes);
+
+  const exemptions = exemption.minWageTaxExemption
+    ? [exemption.minWageTaxExemption.amount]
+    : statute.taxExemptions;
+  const printedFullTaxes = exemption.taxBeforeExemption
+    ? [exemption.taxBeforeExemption.amount]
+    : exemptions.flatMap((amount) => (incomeTax?.amount ? incomeTax.amount + amount : []));
+  const confirmedTaxBase = confirmReading(
+    taxBase,
+    printedFullTaxes.some((tax) => matchesAny(tax, fullTaxes)),
+  );
+  const isGrossRepeated = matchesAny(grossTotal?.amount ?? 0, listAmounts(entries, 'sgkBase', 'stampBase'));
+
+  const readings: Readings = {
+    ...contributions,
+    ...netPay,
+    ...earnings,
+    ...exemption,
+    grossTotal: confirmReading(grossTotal, earnings.isBalanced || isGrossRepeated),
+    sgkBase: confirmReading(contributions.sgkBase, contributions.sgkBase?.amount === grossTotal?.amount),
+    sgkWorker: confirmReading(contributions.sgkWorker, isWithholdingConfirmed),
+    unemployment: confirmReading(contributions.unemployment, isWithholdingConfirmed),
+    incomeTax: confirmReading(incomeTax, isWithholdingConfirmed),
+    stampDuty: confirmReading(netPay.stampDuty, isWithholdingConfirmed),
+    taxBase: confirmedTaxBase,
+    cumulativeBaseEnd: resolveCumulativeBase(entries, {
+      month,
+      statute,
+      taxBase: confirmedTaxBase,
+      basePay: earnings.basePay,
+      fullTaxes: printedFullTaxes,
+    }),
+  };
+  return {
+    lines: toParsedLines(
+      readings,
+      entries.some((entry) => entry.isOcr),
+    ),
+    isUnemploymentMerged: contributions.isUnemploymentMerged,
+  };
+}

@@ -1,0 +1,104 @@
+import type { MonthKey } from '../../payroll/dates';
+import type { TextPage } from '../types';
+import type { Entry } from './entries/entry';
+import { readEntries } from './entries/readEntries';
+import { findPeriod } from './findPeriod';
+import { normalizeLabel } from './labels/foldText';
+import type { Concept } from './labels/labelRules';
+import { readCellRows } from './layout/readCellRows';
+import { readWordRows } from './layout/words';
+import { listPersonWords } from './personalData';
+
+/** A payslip has one value for each of these. */
+const UNIQUE_CONCEPTS: Concept[] = ['net', 'plainNet', 'grossTotal', 'sgkBase', 'sgkWorker', 'taxBase'];
+
+/** The text of one payslip, or of the part of it that is on one page. */
+export interface PayslipText {
+  pageIndexes: number[];
+  month: MonthKey | null;
+  entries: Entry[];
+  personWords: string[];
+}
+
+function getEntryKey({ concept, label }: Entry): string {
+  return `${concept} ${normalizeLabel(label)}`;
+}
+
+function isUnique(entry: Entry): boolean {
+  return UNIQUE_CONCEPTS.includes(entry.concept) && !entry.isTentative;
+}
+
+/** Returns whether two lines differ under the same label. One difference may be a misreading of a copy. */
+function areDifferentPayslips(first: Entry[], second: Entry[]): boolean {
+  const firstUnique = first.filter(isUnique);
+  const differing = second.filter(isUnique).filter((entry) => {
+    const namesakes = firstUnique.filter(
+      ({ concept, label }) => concept === entry.concept && label === entry.label,
+    );
+    return namesakes.length > 0 && namesakes.every(({ amount }) => amount !== entry.amount);
+  });
+  return new Set(differing.map(({ concept }) => concept)).size >= 2;
+}
+
+/** Cuts a page where its labels start over, as in a register or on a sheet with two payslips. */
+function splitRecords(entries: Entry[]): Entry[][] {
+  const keys = entries.map(getEntryKey);
+  const uniqueKeys = keys.filter((_, index) => isUnique(entries[index]!));
+  const countOf = (key: string, list: string[]): number => list.filter((other) => other === key).length;
+  const repeatedKeys = [...new Set(uniqueKeys)].filter((key) => countOf(key, uniqueKeys) > 1);
+  if (repeatedKeys.length < 2) {
+    return [entries];
+  }
+  const recordCount = Math.min(...repeatedKeys.map((key) => countOf(key, uniqueKeys)));
+  const firstKey = keys.find((key) => countOf(key, keys) === recordCount);
+  const starts = keys.flatMap((key, index) => (key === firstKey ? index : []));
+  return starts.map((start, index) => entries.slice(index === 0 ? 0 : start, starts[index + 1]));
+}
+
+function readPage(page: TextPage, pageIndex: number): PayslipText[] {
+  const isOcr = page.source === 'ocr';
+  const wordRows = readWordRows(page);
+  const rows = readCellRows(wordRows, isOcr);
+  const personWords = listPersonWords(rows);
+  const records = splitRecords(readEntries(rows, isOcr));
+  const pageMonth = findPeriod(wordRows);
+  return records.map((entries, index) => {
+    const top = records[index - 1]?.at(-1)?.y ?? -Infinity;
+    const bottom = entries.at(-1)?.y ?? Infinity;
+    const ownRows = wordRows.filter(
+      ([word]) => word && word.y > top + word.height && word.y < bottom + word.height,
+    );
+    const month = records.length > 1 ? (findPeriod(ownRows) ?? pageMonth) : pageMonth;
+    return { pageIndexes: [pageIndex], month, entries, personWords };
+  });
+}
+
+/** Drops the entries that repeat a label and its amount, as a copy or a summary does. */
+function removeRepeats(entries: Entry[]): Entry[] {
+  return [...new Map(entries.map((entry) => [`${getEntryKey(entry)} ${entry.amount}`, entry])).values()];
+}
+
+/** Returns the text of each distinct payslip. A continuation page and a duplicate copy join their payslip. */
+export function splitPayslips(pages: TextPage[]): PayslipText[] {
+  const payslips: PayslipText[] = [];
+  for (const part of pages.flatMap(readPage)) {
+    const owner = payslips
+      .filter(
+        ({ month, entries }) =>
+          (month === null || part.month === null || month === part.month) &&
+          !areDifferentPayslips(entries, part.entries),
+      )
+      .pop();
+    if (owner) {
+      owner.pageIndexes = [...new Set([...owner.pageIndexes, ...part.pageIndexes])];
+      owner.month ??= part.month;
+      owner.entries = [...owner.entries, ...part.entries];
+      owner.personWords = [...owner.personWords, ...part.personWords];
+    } else {
+      payslips.push(part);
+    }
+  }
+  return payslips
+    .filter(({ entries }) => entries.length > 0)
+    .map((payslip) => ({ ...payslip, entries: removeRepeats(payslip.entries) }));
+}
