@@ -1,4 +1,4 @@
-import type { Files, PickedFile } from '../src/services/files/files';
+import type { Files, PickedFile } from '../../src/services/files/files';
 
 /** Object URLs stand in for the files in the cache directory. */
 const objectUrls = new Set<string>();

@@ -1,4 +1,4 @@
-import type { Exporter } from '../src/services/exporter/exporter';
+import type { Exporter } from '../../src/services/exporter/exporter';
 
 async function downloadFile(fileName: string, content: string | Uint8Array, mimeType: string): Promise<void> {
   const href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));

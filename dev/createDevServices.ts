@@ -1,0 +1,41 @@
+import { BUNDLED_TAX_TABLES } from '../src/payroll/taxTables';
+import { createNativeServices } from '../src/services/createNativeServices';
+import { nativeDisplay } from '../src/services/display/nativeDisplay';
+import type { Services } from '../src/services/services';
+import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { browserDialogs } from './browser/browserDialogs';
+import { browserExporter } from './browser/browserExporter';
+import { browserFiles } from './browser/browserFiles';
+import { browserSheets } from './browser/browserSheets';
+import { createSyntheticTables } from './demo/syntheticTables';
+import { type DevOptions, IS_BROWSER } from './devOptions';
+
+/** Stand-ins for what a browser lacks. */
+function createBrowserServices(options: DevOptions): Partial<Services> {
+  return {
+    display: {
+      ...nativeDisplay,
+      useFontScale: () => Number(options.fontScale ?? 1),
+      setColorScheme: () => undefined,
+    },
+    dialogs: browserDialogs,
+    sheets: browserSheets,
+    files: browserFiles,
+    exporter: browserExporter,
+    DatePicker: BrowserDatePicker,
+  };
+}
+
+export function createDevServices(options: DevOptions): Services {
+  const { now = 'real', tables } = options;
+  return {
+    ...createNativeServices({
+      databaseName: 'elegecen-dev.db',
+      storageKeyPrefix: 'dev.',
+      domLoadTimeoutMs: 30_000,
+    }),
+    getNow: () => (now === 'real' ? new Date() : new Date(now)),
+    taxTables: tables === 'synthetic' ? createSyntheticTables() : BUNDLED_TAX_TABLES,
+    ...(IS_BROWSER ? createBrowserServices(options) : {}),
+  };
+}

@@ -1,0 +1,43 @@
+import { BUNDLED_TAX_TABLES } from '../payroll/taxTables';
+import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { nativeDialogs } from './dialogs/nativeDialogs';
+import { nativeDisplay } from './display/nativeDisplay';
+import { DomTaskRunner } from './domTasks/DomTaskRunner';
+import { createNativeExporter } from './exporter/createNativeExporter';
+import { nativeFiles } from './files/nativeFiles';
+import { nativeHaptics } from './haptics/nativeHaptics';
+import { nativeImageNormalizer } from './imageNormalizer/nativeImageNormalizer';
+import { createDomKeyDeriver } from './keyDeriver/createDomKeyDeriver';
+import { nativeSecureRandom } from './secureRandom/nativeSecureRandom';
+import type { Services } from './services';
+import { nativeSheets } from './sheets/nativeSheets';
+import { openNativeDatabase } from './sqlite/openNativeDatabase';
+import { createNativeStorage } from './storage/createNativeStorage';
+
+interface NativeServiceOptions {
+  databaseName: string;
+  storageKeyPrefix: string;
+  /** The time that a hidden DOM component may take to load. */
+  domLoadTimeoutMs: number;
+}
+
+export function createNativeServices(options: NativeServiceOptions): Services {
+  const domTaskRunner = new DomTaskRunner({ loadTimeoutMs: options.domLoadTimeoutMs });
+  return {
+    getNow: () => new Date(),
+    taxTables: BUNDLED_TAX_TABLES,
+    openDatabase: () => openNativeDatabase(options.databaseName),
+    storage: createNativeStorage(options.storageKeyPrefix),
+    display: nativeDisplay,
+    haptics: nativeHaptics,
+    dialogs: nativeDialogs,
+    sheets: nativeSheets,
+    domTaskRunner,
+    files: nativeFiles,
+    exporter: createNativeExporter(nativeFiles),
+    imageNormalizer: nativeImageNormalizer,
+    secureRandom: nativeSecureRandom,
+    keyDeriver: createDomKeyDeriver(domTaskRunner),
+    DatePicker: NativeDatePicker,
+  };
+}

@@ -1,0 +1,35 @@
+import type { ComponentType } from 'react';
+
+import type { SqlConnection } from '../database/connection';
+import type { TaxTables } from '../payroll/taxTables';
+import type { DatePickerProps } from './datePicker/datePicker';
+import type { Dialogs } from './dialogs/dialogs';
+import type { Display } from './display/display';
+import type { DomTaskRunner } from './domTasks/DomTaskRunner';
+import type { Exporter } from './exporter/exporter';
+import type { Files } from './files/files';
+import type { Haptics } from './haptics/haptics';
+import type { ImageNormalizer } from './imageNormalizer/imageNormalizer';
+import type { KeyDeriver } from './keyDeriver/keyDeriver';
+import type { SecureRandom } from './secureRandom/secureRandom';
+import type { Sheets } from './sheets/sheets';
+import type { KeyValueStorage } from './storage/storage';
+
+/** Everything that the app takes from its environment. An entry point creates it and passes it to `App`. */
+export interface Services {
+  getNow(): Date;
+  taxTables: TaxTables;
+  openDatabase(): Promise<SqlConnection>;
+  storage: KeyValueStorage;
+  display: Display;
+  haptics: Haptics;
+  dialogs: Dialogs;
+  sheets: Sheets;
+  domTaskRunner: DomTaskRunner;
+  files: Files;
+  exporter: Exporter;
+  imageNormalizer: ImageNormalizer;
+  secureRandom: SecureRandom;
+  keyDeriver: KeyDeriver;
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,14 @@
+import type { AppThunk } from './createStore';
+import { loadPreferences } from './preferencesSlice';
+import { loadRecords } from './recordsSlice';
+
+/** Loads what the first screen needs. It rejects only when the records cannot be read. */
+export function loadStoredState(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    // Removes what an interrupted run left behind. A failure is retried at the next launch.
+    services.files.clearTemporaryFiles().catch(() => undefined);
+    // Unreadable key-value storage leaves the defaults in place.
+    const settings = Promise.allSettled([dispatch(loadPreferences())]);
+    await dispatch(loadRecords()).finally(() => settings);
+  };
+}

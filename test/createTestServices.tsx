@@ -1,0 +1,50 @@
+import { TextInput } from 'react-native';
+
+import { BUNDLED_TAX_TABLES } from '../src/payroll/taxTables';
+import { DomTaskRunner } from '../src/services/domTasks/DomTaskRunner';
+import { nativeSheets } from '../src/services/sheets/nativeSheets';
+import { FakeExporter } from './fakeExporter';
+import { createFakeImageNormalizer, FakeFiles } from './fakeFiles';
+import { nodeKeyDeriver, nodeSecureRandom } from './nodeCrypto';
+
+/** Tests choose a date with `fireEvent.changeText(screen.getByLabelText(label), 'YYYY-MM-DD')`. */
+function TestDatePicker({ label, value, onChange, children }) {
+  return (
+    <>
+      {children}
+      <TextInput aria-label={label} value={value ?? ''} onChangeText={onChange} />
+    </>
+  );
+}
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+  };
+}
+
+export function createTestServices(options) {
+  const { database, now = '2027-03-22T10:00', language = 'en' } = options;
+  const clock = { now: new Date(now) };
+  const files = new FakeFiles();
+  return {
+    clock,
+    getNow: () => clock.now,
+    taxTables: BUNDLED_TAX_TABLES,
+    openDatabase: async () => database,
+    storage: createMemoryStorage(),
+    display: { useLanguage: () => language, useFontScale: () => 1, setColorScheme: jest.fn() },
+    haptics: { play: jest.fn() },
+    dialogs: { confirm: jest.fn(async () => true) },
+    sheets: nativeSheets,
+    domTaskRunner: new DomTaskRunner({ loadTimeoutMs: 30_000 }),
+    files,
+    exporter: new FakeExporter(),
+    imageNormalizer: createFakeImageNormalizer(files),
+    secureRandom: nodeSecureRandom,
+    keyDeriver: nodeKeyDeriver,
+    DatePicker: TestDatePicker,
+  };
+}
