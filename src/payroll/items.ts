@@ -1,5 +1,13 @@
 import type { MonthKey } from './dates';
-import type { ExpandedItem, ItemCategory, ItemFields, PayrollRecords, RecurringItem } from './types';
+import { type Kurus, sumBy } from './money';
+import type {
+  ExpandedItem,
+  ItemCategory,
+  ItemFields,
+  ItemKind,
+  PayrollRecords,
+  RecurringItem,
+} from './types';
 
 type ItemRecords = Pick<PayrollRecords, 'items' | 'recurringItems' | 'recurringItemOverrides'>;
 
@@ -63,8 +71,13 @@ export function expandItem(
 /** Sums the payslip amounts of the items that satisfy `predicate`. */
 export function sumItemAmounts(
   items: ExpandedItem[],
-  itemAmounts: number[],
+  itemAmounts: Kurus[],
   predicate: (item: ExpandedItem) => boolean,
-): number {
+): Kurus {
   return items.reduce((total, item, index) => total + (predicate(item) ? (itemAmounts[index] ?? 0) : 0), 0);
+}
+
+/** Sums the items of one kind as the user entered them, before any gross-up. */
+export function sumEnteredAmounts(items: ExpandedItem[], kind: ItemKind): Kurus {
+  return sumBy(items, (item) => (item.kind === kind ? item.amount : 0));
 }

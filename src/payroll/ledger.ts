@@ -10,6 +10,7 @@ import type {
   DayEntry,
   ExpandedItem,
   MonthCalculation,
+  MonthInput,
   MonthOpening,
   PayrollRecords,
   SgkCarryOver,
@@ -96,8 +97,25 @@ export class Ledger {
     return { cumulativeBase: this.getCumulativeBaseStart(month), sgkCarryOver: this.getSgkCarryOver(month) };
   }
 
+  /** Returns the input that the current records give `month`, or undefined in a year without tables. */
+  createInput(month: MonthKey): MonthInput | undefined {
+    const { profile } = this.records;
+    const statutory = findStatutoryFigures(this.tables, month);
+    return (
+      statutory && {
+        month,
+        employmentStart: profile.employmentStart,
+        salary: getSalary(this.records, month),
+        rules: getWorkplaceRules(profile),
+        statutory,
+        attendance: this.summarizeDays(month),
+        items: this.expandItems(month),
+      }
+    );
+  }
+
   private evaluateMonth(month: MonthKey): LedgerMonth {
-    const { profile, closedMonths, items } = this.records;
+    const { closedMonths, items } = this.records;
     const closedMonth = closedMonths.find((candidate) => candidate.month === month);
     if (closedMonth !== undefined) {
       return {
@@ -110,19 +128,10 @@ export class Ledger {
     if (month < this.hireMonth) {
       return { state: 'beforeEmployment' };
     }
-    const statutory = findStatutoryFigures(this.tables, month);
-    if (statutory === undefined) {
+    const input = this.createInput(month);
+    if (input === undefined) {
       return { state: 'missingTables' };
     }
-    const input = {
-      month,
-      employmentStart: profile.employmentStart,
-      salary: getSalary(this.records, month),
-      rules: getWorkplaceRules(profile),
-      statutory,
-      attendance: this.summarizeDays(month),
-      items: this.expandItems(month),
-    };
     const opening = this.getOpening(month);
     const hasEntries = this.daysByMonth.has(month) || items.some((item) => item.month === month);
     return {
