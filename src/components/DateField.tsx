@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../hooks/useServices';
+import { useTranslator } from '../hooks/useTranslator';
+import type { DateKey } from '../payroll/dates';
+import { useAppSelector } from '../store/hooks';
+import { selectToday } from '../store/selectors';
+import { SPACING } from '../theme/tokens';
+import { Field, FieldBox, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface DateFieldProps extends FieldProps {
+  value: DateKey | null;
+  onChange: (date: DateKey | null) => void;
+  /** The date that the picker opens on while the field is empty; today by default. */
+  initialDate?: DateKey;
+  minimumDate?: DateKey;
+  maximumDate?: DateKey;
+  /** Adds a button that clears the date. */
+  isOptional?: boolean;
+}
+
+export function DateField({
+  hint,
+  error,
+  initialDate,
+  isOptional,
+  ...pickerProps
+}: DateFieldProps): ReactNode {
+  const { label, value, onChange } = pickerProps;
+  const { DatePicker } = useServices();
+  const { t, formatDate } = useTranslator();
+  const today = useAppSelector(selectToday);
+  const valueText = value === null ? t('common.selectDate') : formatDate(value);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <DatePicker {...pickerProps} valueText={valueText} initialDate={initialDate ?? today}>
+            <FieldBox isInvalid={error !== undefined}>
+              <Text
+                variant="headline"
+                weight={value === null ? 'regular' : 'semibold'}
+                color={value === null ? 'secondary' : 'default'}
+                style={styles.fill}
+              >
+                {valueText}
+              </Text>
+              <Icon name="calendar-outline" color="blue" />
+            </FieldBox>
+          </DatePicker>
+        </View>
+        {isOptional && value !== null && (
+          <IconButton
+            icon="close"
+            hue="gray"
+            label={t('common.clearField', { label })}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  fill: { flex: 1 },
+});

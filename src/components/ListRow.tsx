@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Hue, SPACING } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text, type TextColor } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  hue?: Hue;
+  titleColor?: TextColor;
+  /** An amount or a setting, which moves below the title when both do not fit on one line. */
+  value?: string;
+  valueColor?: TextColor;
+  /** A control or a badge at the end of the row. */
+  trailing?: ReactNode;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const {
+    title,
+    subtitle,
+    icon,
+    hue = 'blue',
+    titleColor,
+    value,
+    valueColor,
+    trailing,
+    onPress,
+    testID,
+  } = props;
+  const content = (
+    <>
+      {icon && <IconDisc icon={icon} hue={hue} />}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Text weight="semibold" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text
+            weight={valueColor === 'secondary' ? 'regular' : 'semibold'}
+            color={valueColor}
+            isNumeric
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {onPress && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable testID={testID} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={testID} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  titles: { flexGrow: 1, flexBasis: '48%' },
+  value: { maxWidth: '100%' },
+});

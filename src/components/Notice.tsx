@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+import { type Hue, RADII, SPACING } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  /** Red marks an error, which screen readers announce. */
+  hue?: Hue;
+  icon?: IconName;
+  /** An action below the message. */
+  children?: ReactNode;
+}
+
+export function Notice({ message, title, hue = 'orange', icon, children }: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const isError = hue === 'red';
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[hue].tint }]}>
+      <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={hue} />
+      <View style={styles.texts}>
+        {title !== undefined && <Text weight="semibold">{title}</Text>}
+        <Text
+          role={isError ? 'alert' : undefined}
+          aria-live={isError ? 'assertive' : undefined}
+          variant="caption"
+        >
+          {message}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+  },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+import {
+  type Colors,
+  FONT_FAMILIES,
+  type FontWeight,
+  type Hue,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../theme/tokens';
+
+export type TextColor = Hue | 'default' | 'secondary' | 'onPrimary';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: TextColor;
+  align?: TextStyle['textAlign'];
+  /** Uses tabular figures. */
+  isNumeric?: boolean;
+  /** Lowers the variant's limit on the system text scale, for text in a fixed grid. */
+  maxScale?: number;
+}
+
+export function resolveTextColor(colors: Colors, color: TextColor): string {
+  switch (color) {
+    case 'default':
+      return colors.text;
+    case 'secondary':
+      return colors.secondaryText;
+    case 'onPrimary':
+      return colors.onPrimary;
+    default:
+      return colors[color].text;
+  }
+}
+
+/** The theme applies the system text scale, so that layouts and type always agree on it. */
+export function Text(props: TextProps): ReactNode {
+  const {
+    variant = 'body',
+    weight,
+    color = 'default',
+    align,
+    isNumeric,
+    maxScale,
+    style,
+    ...nativeProps
+  } = props;
+  const { colors, fontScale } = useTheme();
+  const variantStyle = TEXT_VARIANTS[variant];
+  const scale = Math.min(fontScale, maxScale ?? variantStyle.maxScale);
+  const textStyle: TextStyle = {
+    fontFamily: FONT_FAMILIES[weight ?? variantStyle.weight],
+    fontSize: variantStyle.fontSize * scale,
+    lineHeight: variantStyle.lineHeight * scale,
+    letterSpacing: variantStyle.fontSize > 20 ? -0.5 : undefined,
+    color: resolveTextColor(colors, color),
+    textAlign: align,
+    fontVariant: isNumeric ? ['tabular-nums'] : undefined,
+  };
+  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...nativeProps} />;
+}

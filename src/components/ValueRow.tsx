@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
+import { Text, type TextColor } from './Text';
+
+export interface ValueRowProps {
+  label: string;
+  /** A quantity or a rate, shown small after the label. */
+  detail?: string;
+  value: string;
+  valueColor?: TextColor;
+  /** `total` is bold; `note` is a small, secondary line. */
+  emphasis?: 'normal' | 'total' | 'note';
+  testID?: string;
+}
+
+/** One line of a breakdown: a label and a right-aligned value. */
+export function ValueRow({
+  label,
+  detail,
+  value,
+  valueColor,
+  emphasis = 'normal',
+  testID,
+}: ValueRowProps): ReactNode {
+  const isNote = emphasis === 'note';
+  const variant = isNote ? 'caption' : 'body';
+  const color = isNote ? 'secondary' : 'default';
+  return (
+    <View testID={testID} style={[styles.row, isNote && styles.note]}>
+      <Text
+        variant={variant}
+        color={color}
+        weight={emphasis === 'total' ? 'semibold' : 'regular'}
+        style={styles.label}
+      >
+        {label}
+        {detail !== undefined && (
+          <Text variant="caption" color="secondary">{`  ${detail.replaceAll(' ', '\u00A0')}`}</Text>
+        )}
+      </Text>
+      <Text
+        variant={variant}
+        color={valueColor ?? color}
+        weight={isNote ? 'regular' : 'semibold'}
+        isNumeric
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  note: { minHeight: 0, paddingVertical: 3 },
+  label: { flexGrow: 1, flexBasis: '48%' },
+  value: { marginLeft: 'auto', maxWidth: '100%' },
+});

@@ -1,0 +1,67 @@
+import type { Kurus } from '../payroll/money';
+
+export type ParseError = 'empty' | 'negative' | 'tooManyDecimals' | 'invalid';
+export type ParseResult = { value: number; error?: undefined } | { value?: undefined; error: ParseError };
+
+/** Whitespace, the invisible direction marks that pasted text carries, and the currency. */
+const IGNORED_AMOUNT_TEXT = /[\s\u200B-\u200F\u202A-\u202E\u2066-\u2069₺]|TRY|TL\.?|l[iİı]ra/gi;
+
+const LEADING_MINUS = /^[-−–]/;
+
+/** Digits, with one kind of separator before each group of three, then the other kind before the decimals. */
+const GROUPED_AMOUNT = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+const PLAIN_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
+
+function combineDigits(integerDigits: string, fractionDigits = ''): number {
+  return Number(integerDigits.replace(/\D/g, '')) * 100 + Number(fractionDigits.padEnd(2, '0'));
+}
+
+function findCommonError(text: string): ParseError | undefined {
+  if (text === '') {
+    return 'empty';
+  }
+  return LEADING_MINUS.test(text) ? 'negative' : undefined;
+}
+
+/**
+ * Reads an amount in either convention and returns kuruş. A separator before three digits groups thousands,
+ * and one before one or two final digits is the decimal mark.
+ */
+export function parseAmount(typedText: string): ParseResult {
+  const text = typedText.replace(IGNORED_AMOUNT_TEXT, '').replace(/^\+/, '');
+  const error = findCommonError(text);
+  if (error !== undefined) {
+    return { error };
+  }
+  const groupedMatch = GROUPED_AMOUNT.exec(text);
+  const plainMatch = PLAIN_NUMBER.exec(text);
+  const [integerDigits, fractionDigits = ''] = groupedMatch
+    ? [groupedMatch[1], groupedMatch[3]]
+    : [plainMatch?.[1], plainMatch?.[2]];
+  if (integerDigits === undefined) {
+    return { error: 'invalid' };
+  }
+  if (fractionDigits.length > 2) {
+    return { error: 'tooManyDecimals' };
+  }
+  const amount: Kurus = combineDigits(integerDigits, fractionDigits);
+  return { value: amount };
+}
+
+/** Reads hours, a multiplier, a percentage or a count. These are below 1,000, so any separator is a decimal mark. */
+export function parseDecimal(typedText: string): ParseResult {
+  const text = typedText.replace(/\s|saat|sa|gün|[%x×]/gi, '');
+  const error = findCommonError(text);
+  if (error !== undefined) {
+    return { error };
+  }
+  const match = PLAIN_NUMBER.exec(text);
+  if (match === null) {
+    return { error: 'invalid' };
+  }
+  const fractionDigits = (match[2] ?? '').replace(/0+$/, '');
+  return fractionDigits.length > 2
+    ? { error: 'tooManyDecimals' }
+    : { value: combineDigits(match[1] ?? '', fractionDigits) / 100 };
+}

@@ -1,0 +1,63 @@
+import type { payroll as turkishPayroll } from '../tr/payroll';
+
+export const payroll: typeof turkishPayroll = {
+  takeHome: 'Take-home pay',
+  amountTypes: { gross: 'Gross', net: 'Net' },
+  monthStates: { open: 'Open', closed: 'Closed', estimated: 'Estimated' },
+  dayStatus: 'Day status',
+  dayStatuses: { worked: 'Worked', leave: 'Leave', sick: 'Sick', missing: 'Missing' },
+  overtimeTypes: { weekday: 'Weekday', rest: 'Rest day', holiday: 'Holiday' },
+  earningCategories: {
+    meal: 'Meal pay',
+    transport: 'Transport',
+    premium: 'Premium',
+    bonus: 'Bonus',
+    other: 'Other earning',
+  },
+  deductionCategories: {
+    advance: 'Advance',
+    garnishment: 'Garnishment',
+    pension: 'Pension',
+    unionDues: 'Union dues',
+    other: 'Other deduction',
+  },
+  sections: { earnings: 'Earnings', statutory: 'Statutory deductions', other: 'Other deductions' },
+  lines: {
+    basePay: 'Base pay',
+    absenceCut: 'Absence cut',
+    overtimeWeekday: 'Weekday overtime',
+    overtimeRest: 'Rest day overtime',
+    overtimeHoliday: 'Holiday overtime',
+    overtimeTotal: 'Overtime',
+    grossTotal: 'Gross total',
+    sgkBase: 'SGK base',
+    sgkWorker: 'SGK worker share',
+    unemployment: 'Unemployment share',
+    taxBase: 'Income tax base',
+    cumulativeBaseEnd: 'Cumulative base',
+    taxBeforeExemption: 'Tax before exemption',
+    minWageTaxExemption: 'Minimum wage exemption',
+    incomeTax: 'Income tax',
+    stampDuty: 'Stamp duty',
+    pensionContribution: 'Pension (auto-enrolment)',
+    otherDeductions: 'Other deductions',
+    net: 'Net take-home',
+  },
+  halfDayHoliday: 'half day',
+};
+
+/** Keyed by the Turkish names in the tax tables. */
+export const HOLIDAY_NAMES: Record<string, string> = {
+  Yılbaşı: "New Year's Day",
+  'Ramazan Bayramı Arifesi': 'Ramadan Feast Eve',
+  'Ramazan Bayramı': 'Ramadan Feast',
+  'Ulusal Egemenlik ve Çocuk Bayramı': "National Sovereignty and Children's Day",
+  'Emek ve Dayanışma Günü': 'Labour and Solidarity Day',
+  "Atatürk'ü Anma, Gençlik ve Spor Bayramı": 'Atatürk Commemoration, Youth and Sports Day',
+  'Kurban Bayramı Arifesi': 'Sacrifice Feast Eve',
+  'Kurban Bayramı': 'Sacrifice Feast',
+  'Demokrasi ve Millî Birlik Günü': 'Democracy and National Unity Day',
+  'Zafer Bayramı': 'Victory Day',
+  'Cumhuriyet Bayramı Arifesi': 'Republic Day Eve',
+  'Cumhuriyet Bayramı': 'Republic Day',
+};

@@ -1,0 +1,58 @@
+import type { pro as turkishPro } from '../tr/pro';
+
+export const pro: typeof turkishPro = {
+  title: 'Elegeçen Pro',
+  tagline: 'Know that you were paid right.',
+  benefits: {
+    payslip: 'Check your payslip line by line',
+    forecast: 'See your next 12 months of pay',
+    severance: 'Work out severance and notice',
+    backup: 'Keep an encrypted backup',
+    noAds: 'No ads',
+  },
+  plans: {
+    yearly: { name: 'Yearly', renewal: 'Renews every year' },
+    monthly: { name: 'Monthly', renewal: 'Renews every month' },
+    lifetime: { name: 'Lifetime', renewal: 'One payment' },
+  },
+  buy: 'Buy %{plan}, %{price}',
+  loadingPlans: 'Loading prices',
+  waiting: 'Waiting for the store…',
+  restore: 'Restore purchases',
+  renewalTerms:
+    'Subscriptions renew automatically unless you cancel in your store account at least 24 hours before the period ends. Your records and payslips stay on your phone.',
+  unavailable: {
+    title: 'The store is unreachable',
+    message: 'Check your connection, and that you are signed in to your store account.',
+  },
+  pending: {
+    title: 'Your payment is awaiting approval',
+    message: 'Pro unlocks by itself once the store approves it. There is no need to buy again.',
+  },
+  unverified: {
+    title: 'Your Pro plan needs confirming',
+    message: 'Pro unlocks again when you go online. Your records are all still here.',
+  },
+  active: {
+    tagline: 'Everything is unlocked. Thank you!',
+    badge: 'Active',
+    periodEnd: 'Period ends on %{date}',
+    manage: 'Manage subscription',
+    otherPlans: 'Change your plan',
+    subscriptionReminder:
+      'If you still have a subscription, cancel it in the store; it does not end by itself.',
+  },
+  lifetimeWarning: {
+    title: 'Your subscription will not end by itself',
+    message: 'To avoid paying twice, cancel it under “Manage subscription” after you buy the lifetime plan.',
+  },
+  purchased: 'Pro is unlocked',
+  planChangeScheduled: 'Your new plan starts when this period ends',
+  restored: 'Pro is restored',
+  nothingToRestore: 'No active purchase was found for this store account.',
+  failures: {
+    unreachable: 'Could not reach the store. Check your connection and try again.',
+    refused: 'The store refused the request. Check your store account and payment method.',
+  },
+  advertisement: 'Advertisement',
+};

@@ -1,0 +1,38 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  /** The system text scale; 1 is the default size. */
+  fontScale: number;
+  /** True when rows of controls must stack to leave room for their text. */
+  hasLargeText: boolean;
+}
+
+export function createTheme(isDark: boolean, fontScale: number): Theme {
+  return { isDark, colors: isDark ? DARK_COLORS : LIGHT_COLORS, fontScale, hasLargeText: fontScale > 1.3 };
+}
+
+export const ThemeContext = createContext(createTheme(false, 1));
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Returns a hook for a style sheet that is built once per theme. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Styles>,
+): () => Styles {
+  const stylesByTheme = new WeakMap<Theme, Styles>();
+  const getStyles = (theme: Theme): Styles => {
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  };
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}
