@@ -12,6 +12,7 @@ const DEV_IMPORTS = {
 const BARREL_IMPORTS = {
   regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/inter)$',
   message: 'Import the subpath: Metro bundles every module that a barrel file exports.',
+  allowTypeImports: true,
 };
 const PLATFORM_IMPORTS = {
   regex:

@@ -1,0 +1,41 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactNode, useMemo } from 'react';
+
+import { useServices } from '../hooks/useServices';
+import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectHasProfile } from '../store/selectors';
+import { useTheme } from '../theme/theme';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator(): ReactNode {
+  const hasProfile = useAppSelector(selectHasProfile);
+  const { sheets } = useServices();
+  const { isDark, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [isDark, colors]);
+
+  // The key discards the whole history when the profile is created or deleted.
+  return (
+    <NavigationContainer key={String(hasProfile)} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasProfile ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Group {...sheets}>
+              <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
+            </Stack.Group>
+          </>
+        ) : null}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DateKey, MonthKey } from '../payroll/dates';
+
+export type TabParamList = {
+  Month: undefined;
+  Reports: undefined;
+  Reference: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DayEntry: { date: DateKey };
+  DateRange: { firstDate: DateKey; status?: 'leave' | 'sick' | 'missing' };
+  Items: { month: MonthKey };
+  MonthResult: { month: MonthKey };
+  Forecast: undefined;
+  Severance: undefined;
+  PayslipCheck: { month: MonthKey };
+  Backup: undefined;
+  Paywall: undefined;
+  Legal: { document: 'disclaimer' | 'privacy' | 'terms' };
+};
+
+export type ScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Route
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads this interface by declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DayStatusPicker } from '../../components/DayStatusPicker';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Sheet, type SheetTitles } from '../../components/Sheet';
+import { TextInput } from '../../components/TextInput';
+import { createDecimalField, createOptionalField } from '../../forms/fields';
+import { useLedger } from '../../hooks/useLedger';
+import { useSaveAndClose } from '../../hooks/useSaveAndClose';
+import { useTranslator } from '../../hooks/useTranslator';
+import type { ScreenProps } from '../../navigation/routes';
+import { getDefaultOvertimeType } from '../../payroll/attendance';
+import type { DateKey } from '../../payroll/dates';
+import { DAY_STATUSES, type DayEntry } from '../../payroll/types';
+import { deleteDay, saveDay } from '../../records/dayChanges';
+import { LIMITS, MAX_NOTE_LENGTH } from '../../records/fieldSchemas';
+import { SPACING } from '../../theme/tokens';
+import { type DayDraft, toDayEntry } from './dayDraft';
+import { DayEffectRow } from './DayEffectRow';
+import { OvertimeCard } from './OvertimeCard';
+
+interface DayFormProps {
+  date: DateKey;
+  titles: SheetTitles;
+  savedEntry: DayEntry | undefined;
+}
+
+export function DayForm({ date, titles, savedEntry }: DayFormProps): ReactNode {
+  const navigation = useNavigation<ScreenProps<'DayEntry'>['navigation']>();
+  const translator = useTranslator();
+  const { t, formatNumber, formatDayAndMonth } = translator;
+  const { records, tables } = useLedger();
+  const [draft, setDraft] = useState<DayDraft>(() => ({
+    status: savedEntry?.status ?? 'worked',
+    hoursText: formatNumber(savedEntry?.otHours ?? 0),
+    otType: savedEntry?.otType ?? getDefaultOvertimeType(records.profile, tables, date),
+    note: savedEntry?.note ?? '',
+  }));
+  const [saveError, setSaveError] = useState<string>();
+  const saveAndClose = useSaveAndClose(draft.note !== (savedEntry?.note ?? ''));
+
+  const hoursField = useMemo(
+    () => createOptionalField(createDecimalField(translator, LIMITS.hours)),
+    [translator],
+  );
+  const parsedHours = hoursField.safeParse(draft.hoursText);
+  const hours = parsedHours.data ?? 0;
+  const { status } = draft;
+  const hoursError = status === 'worked' ? parsedHours.error?.issues[0]?.message : undefined;
+  const entry = toDayEntry(date, draft, hours);
+  const updateDraft = (fields: Partial<DayDraft>): void => setDraft((current) => ({ ...current, ...fields }));
+
+  function deleteEntry(deletedEntry: DayEntry): void {
+    const message = t('dayEntry.deleted', { date: formatDayAndMonth(date) });
+    void saveAndClose(deleteDay(date), { message, undoChange: saveDay(deletedEntry), onError: setSaveError });
+  }
+
+  return (
+    <Sheet
+      {...titles}
+      actions={
+        savedEntry && (
+          <IconButton
+            icon="trash-outline"
+            hue="red"
+            label={t('dayEntry.delete')}
+            onPress={() => deleteEntry(savedEntry)}
+          />
+        )
+      }
+    >
+      <DayStatusPicker
+        statuses={DAY_STATUSES}
+        value={status}
+        onChange={(newStatus) => updateDraft({ status: newStatus })}
+      />
+      {status === 'worked' ? (
+        <OvertimeCard
+          draft={draft}
+          hours={hours}
+          error={hoursError}
+          rules={records.profile}
+          onChange={updateDraft}
+        />
+      ) : (
+        <Button
+          variant="tinted"
+          icon="calendar-outline"
+          isCompact
+          label={t('dayEntry.markRange')}
+          onPress={() => navigation.replace('DateRange', { firstDate: date, status })}
+        />
+      )}
+      <DayEffectRow entry={entry} />
+      <Card style={styles.note}>
+        <Icon name="create-outline" />
+        <TextInput
+          aria-label={t('dayEntry.note')}
+          variant="body"
+          placeholder={t('dayEntry.notePlaceholder')}
+          value={draft.note}
+          onChangeText={(note) => updateDraft({ note })}
+          maxLength={MAX_NOTE_LENGTH}
+          returnKeyType="done"
+        />
+      </Card>
+      {saveError !== undefined && <Notice hue="red" message={saveError} />}
+      <Button
+        label={t('common.save')}
+        isDisabled={hoursError !== undefined}
+        onPress={() => saveAndClose(saveDay(entry), { onError: setSaveError })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 2 },
+});

@@ -1,0 +1,86 @@
+import { createContext, type ReactNode, use } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTranslator } from '../../hooks/useTranslator';
+import type { DateKey } from '../../payroll/dates';
+import { createStyles, useTheme } from '../../theme/theme';
+import { RADII } from '../../theme/tokens';
+import type { DayMark } from './dayMarks';
+
+interface DayCellSettings {
+  openDay: (date: DateKey) => void;
+  /** The longest hours text that fits a cell with its unit. */
+  maxHoursTextLength: number;
+}
+
+export const DayCellContext = createContext<DayCellSettings | null>(null);
+
+export function DayCell({ mark }: { mark: DayMark }): ReactNode {
+  const { date, dayOfMonth, accessibilityLabel, isToday, isMuted, hasNote, hue, icon, hours } = mark;
+  const { openDay, maxHoursTextLength } = use(DayCellContext)!;
+  const { formatHoursShort, formatNumber } = useTranslator();
+  const { colors } = useTheme();
+  const styles = useStyles();
+
+  function formatCellHours(value: number): string {
+    const textWithUnit = `+${formatHoursShort(value)}`;
+    return textWithUnit.length <= maxHoursTextLength ? textWithUnit : `+${formatNumber(value)}`;
+  }
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => openDay(date)}
+      hitSlop={2}
+      style={[styles.cell, hue && { backgroundColor: colors[hue].tint }]}
+    >
+      <Text
+        weight={isToday ? 'bold' : 'regular'}
+        color={isMuted ? 'secondary' : 'default'}
+        maxScale={1.3}
+        isNumeric
+      >
+        {dayOfMonth}
+      </Text>
+      {hours !== undefined && (
+        <Text variant="micro" color={hue} maxScale={1.1} numberOfLines={1} style={styles.hours}>
+          {formatCellHours(hours)}
+        </Text>
+      )}
+      {icon && <Icon name={icon} size={13} color={hue} />}
+      {hasNote && <View style={styles.noteDot} />}
+      {isToday && <View style={styles.todayRing} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, fontScale }) => ({
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    height: 44 * Math.min(Math.max(fontScale, 1), 1.2),
+    marginHorizontal: 1.5,
+    paddingTop: 4,
+    borderRadius: RADII.control,
+  },
+  hours: { letterSpacing: -0.3 },
+  noteDot: {
+    position: 'absolute',
+    top: 5,
+    right: 5,
+    width: 5,
+    height: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.blue.text,
+  },
+  todayRing: {
+    position: 'absolute',
+    inset: -1,
+    borderRadius: RADII.control + 1,
+    borderWidth: 2,
+    borderColor: colors.blue.text,
+  },
+}));

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '../../components/Amount';
+import { Badge } from '../../components/Badge';
+import { HeroCard } from '../../components/HeroCard';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { useLedger } from '../../hooks/useLedger';
+import { useTranslator } from '../../hooks/useTranslator';
+import { getBracketPosition } from '../../payroll/bracketPosition';
+import type { CalculatedMonth } from '../../payroll/ledger';
+import { SPACING } from '../../theme/tokens';
+
+export function EstimateCard({
+  calculation,
+  isFuture,
+}: {
+  calculation: CalculatedMonth;
+  isFuture: boolean;
+}): ReactNode {
+  const { t, formatPercent, formatMonthLocative } = useTranslator();
+  const { ratePercent, progress, next } = getBracketPosition(useLedger(), calculation);
+  const isClosed = calculation.state === 'closed';
+  const openBadge = isFuture
+    ? ({ icon: 'time', label: t('month.future') } as const)
+    : ({ icon: 'lock-open', label: t('payroll.monthStates.open') } as const);
+  const badge = isClosed
+    ? ({ icon: 'lock-closed', label: t('payroll.monthStates.closed') } as const)
+    : openBadge;
+  return (
+    <HeroCard>
+      <View>
+        <View style={styles.row}>
+          <Text color="onPrimary" maxScale={1.5}>
+            {t(isClosed ? 'payroll.takeHome' : 'month.estimate')}
+          </Text>
+          <Badge {...badge} color="onPrimary" />
+        </View>
+        <Amount testID="month-net" amount={calculation.result.net} color="onPrimary" />
+      </View>
+      <ProgressBar progress={progress} label={t('month.bracketProgress')} color="onPrimary" />
+      <View style={[styles.row, styles.bracketRow]}>
+        <Text variant="caption" color="onPrimary" maxScale={1.5}>
+          {t('month.bracket', { rate: formatPercent(ratePercent) })}
+        </Text>
+        <Text variant="caption" color="onPrimary" maxScale={1.5}>
+          {next === null
+            ? t('month.sameBracket')
+            : t('month.nextBracket', {
+                month: formatMonthLocative(next.month),
+                rate: formatPercent(next.ratePercent),
+              })}
+        </Text>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  bracketRow: { marginTop: 2 },
+});

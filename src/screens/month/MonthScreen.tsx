@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useLedger } from '../../hooks/useLedger';
+import { useTranslator } from '../../hooks/useTranslator';
+import { describeRefusal } from '../../locales/describeRefusal';
+import { getMonthKey, type MonthKey, shiftMonth } from '../../payroll/dates';
+import { isCalculated } from '../../payroll/ledger';
+import { showMonth } from '../../store/calendarSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSelectedMonth, selectToday } from '../../store/selectors';
+import { EstimateCard } from './EstimateCard';
+import { ItemsSummary } from './ItemsSummary';
+import { MonthActions } from './MonthActions';
+import { MonthCalendar } from './MonthCalendar';
+import { MonthCounts } from './MonthCounts';
+
+const SWIPE_DISTANCE = 48;
+
+export function MonthScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const playHaptic = useHaptics();
+  const translator = useTranslator();
+  const { t, formatMonth, formatDate } = translator;
+  const ledger = useLedger();
+  const month = useAppSelector(selectSelectedMonth);
+  const today = useAppSelector(selectToday);
+  const ledgerMonth = ledger.getMonth(month);
+  const { state } = ledgerMonth;
+
+  function selectMonth(newMonth: MonthKey): void {
+    playHaptic('selection');
+    dispatch(showMonth(newMonth));
+  }
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-16, 16])
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
+        selectMonth(shiftMonth(month, translationX < 0 ? 1 : -1));
+      }
+    });
+
+  const arrows = (
+    <>
+      <IconButton
+        icon="chevron-back"
+        label={t('common.previousMonth')}
+        onPress={() => selectMonth(shiftMonth(month, -1))}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label={t('common.nextMonth')}
+        onPress={() => selectMonth(shiftMonth(month, 1))}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader icon="calendar" title={formatMonth(month)} actions={arrows} />}
+      footer={<MonthActions month={month} state={state} today={today} onShowMonth={selectMonth} />}
+    >
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View collapsable={false} style={styles.content}>
+          {isCalculated(ledgerMonth) && (
+            <EstimateCard calculation={ledgerMonth} isFuture={month > getMonthKey(today)} />
+          )}
+          {state === 'missingTables' && (
+            <Notice
+              icon="cloud-download"
+              title={describeRefusal(translator, state, month)}
+              message={t('month.missingTablesHint')}
+            />
+          )}
+          {state === 'beforeEmployment' ? (
+            <Card>
+              <EmptyState
+                icon="briefcase"
+                title={t('month.beforeEmployment.title')}
+                message={t('month.beforeEmployment.message', {
+                  date: formatDate(ledger.records.profile.employmentStart),
+                })}
+              >
+                <Button
+                  label={t('month.beforeEmployment.action')}
+                  onPress={() => selectMonth(ledger.hireMonth)}
+                />
+              </EmptyState>
+            </Card>
+          ) : (
+            <>
+              <MonthCalendar month={month} today={today} />
+              {ledger.getDays(month).length === 0 && state !== 'closed' ? (
+                <Notice hue="blue" icon="hand-left" message={t('month.noEntries')} />
+              ) : (
+                <MonthCounts attendance={ledger.getAttendance(month)} />
+              )}
+              <ItemsSummary month={month} />
+            </>
+          )}
+        </View>
+      </GestureDetector>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10 },
+});

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import type { DateKey } from '../../payroll/dates';
+
+export interface DatePickerProps {
+  label: string;
+  value: DateKey | null;
+  /** The text that `children` shows, for screen readers. */
+  valueText: string;
+  /** The date that the picker opens on while `value` is null. */
+  initialDate: DateKey;
+  minimumDate?: DateKey;
+  maximumDate?: DateKey;
+  onChange: (date: DateKey) => void;
+  /** The field that opens the picker when it is pressed. */
+  children: ReactNode;
+}

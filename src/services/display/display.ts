@@ -1,0 +1,12 @@
+import type { Language } from '../../locales/language';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+/** The device's display settings. */
+export interface Display {
+  useLanguage(): Language;
+  useFontScale(): number;
+  /** Makes native alerts, pickers and the keyboard follow the app's theme. */
+  setColorScheme(preference: ThemePreference): void;
+}

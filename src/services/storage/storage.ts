@@ -1,0 +1,5 @@
+/** Small values that are not records: preferences and the cached entitlement. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
