@@ -1,5 +1,5 @@
 // Runs in Chromium. It wires the app's reader to the dev entry's stand-ins, without React or Metro.
-import { browserFiles } from '../../dev/browserFiles';
+import { browserFiles } from '../../dev/browser/browserFiles';
 import { tesseractTextRecognizer } from '../../dev/ocr/tesseractTextRecognizer';
 import { parsePayslips } from '../../src/payslip/parser/parsePayslips';
 import type { ParsedPayslip, TextPage } from '../../src/payslip/types';
