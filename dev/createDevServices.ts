@@ -9,6 +9,7 @@ import { browserFiles } from './browser/browserFiles';
 import { browserSheets } from './browser/browserSheets';
 import { createSyntheticTables } from './demo/syntheticTables';
 import { type DevOptions, IS_BROWSER } from './devOptions';
+import { tesseractTextRecognizer } from './ocr/tesseractTextRecognizer';
 
 /** Stand-ins for what a browser lacks. */
 function createBrowserServices(options: DevOptions): Partial<Services> {
@@ -22,6 +23,7 @@ function createBrowserServices(options: DevOptions): Partial<Services> {
     sheets: browserSheets,
     files: browserFiles,
     exporter: browserExporter,
+    textRecognizer: tesseractTextRecognizer,
     DatePicker: BrowserDatePicker,
   };
 }

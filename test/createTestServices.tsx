@@ -43,6 +43,8 @@ export function createTestServices(options) {
     files,
     exporter: new FakeExporter(),
     imageNormalizer: createFakeImageNormalizer(files),
+    pdfReader: { readPdf: jest.fn(async () => []) },
+    textRecognizer: { recognizeText: jest.fn(async () => []) },
     secureRandom: nodeSecureRandom,
     keyDeriver: nodeKeyDeriver,
     DatePicker: TestDatePicker,

@@ -8,11 +8,13 @@ import { nativeFiles } from './files/nativeFiles';
 import { nativeHaptics } from './haptics/nativeHaptics';
 import { nativeImageNormalizer } from './imageNormalizer/nativeImageNormalizer';
 import { createDomKeyDeriver } from './keyDeriver/createDomKeyDeriver';
+import { createDomPdfReader } from './pdf/createDomPdfReader';
 import { nativeSecureRandom } from './secureRandom/nativeSecureRandom';
 import type { Services } from './services';
 import { nativeSheets } from './sheets/nativeSheets';
 import { openNativeDatabase } from './sqlite/openNativeDatabase';
 import { createNativeStorage } from './storage/createNativeStorage';
+import { mlKitTextRecognizer } from './textRecognizer/mlKitTextRecognizer';
 
 interface NativeServiceOptions {
   databaseName: string;
@@ -36,6 +38,8 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     files: nativeFiles,
     exporter: createNativeExporter(nativeFiles),
     imageNormalizer: nativeImageNormalizer,
+    pdfReader: createDomPdfReader(domTaskRunner),
+    textRecognizer: mlKitTextRecognizer,
     secureRandom: nativeSecureRandom,
     keyDeriver: createDomKeyDeriver(domTaskRunner),
     DatePicker: NativeDatePicker,

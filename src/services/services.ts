@@ -11,9 +11,11 @@ import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { ImageNormalizer } from './imageNormalizer/imageNormalizer';
 import type { KeyDeriver } from './keyDeriver/keyDeriver';
+import type { PdfReader } from './pdf/pdfReader';
 import type { SecureRandom } from './secureRandom/secureRandom';
 import type { Sheets } from './sheets/sheets';
 import type { KeyValueStorage } from './storage/storage';
+import type { TextRecognizer } from './textRecognizer/textRecognizer';
 
 /** Everything that the app takes from its environment. An entry point creates it and passes it to `App`. */
 export interface Services {
@@ -29,6 +31,8 @@ export interface Services {
   files: Files;
   exporter: Exporter;
   imageNormalizer: ImageNormalizer;
+  pdfReader: PdfReader;
+  textRecognizer: TextRecognizer;
   secureRandom: SecureRandom;
   keyDeriver: KeyDeriver;
   DatePicker: ComponentType<DatePickerProps>;
