@@ -1,5 +1,8 @@
 import { Platform } from 'react-native';
 
+import { AD_OUTCOMES } from './fakeAds';
+import { BILLING_OUTCOMES } from './fakeBilling';
+
 /** The values that the dev controls offer for each option. In the browser, each is also a URL parameter. */
 export const DEV_CHOICES = {
   /** Replaces the dev database with demo data, once. */
@@ -10,6 +13,11 @@ export const DEV_CHOICES = {
   tables: ['bundled', 'synthetic'],
   /** The system text scale in the browser. */
   fontScale: ['1', '1.3', '2'],
+  /** What the fake store account owns at launch: nothing, the yearly plan or the lifetime plan. */
+  pro: ['no', 'yes', 'lifetime'],
+  /** The fake store's result for purchases and restores. */
+  billing: BILLING_OUTCOMES,
+  ad: AD_OUTCOMES,
 } as const;
 
 export type DevOptionName = keyof typeof DEV_CHOICES;

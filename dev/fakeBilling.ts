@@ -32,14 +32,14 @@ export interface FakeBilling extends Billing {
 interface FakeBillingOptions {
   outcome?: BillingOutcome;
   ownedProductId?: ProductId | null;
-  getCurrentTime?: () => Date;
+  getNow(): Date;
 }
 
 export function createFakeBilling({
   outcome = 'success',
   ownedProductId = null,
-  getCurrentTime = () => new Date(),
-}: FakeBillingOptions = {}): FakeBilling {
+  getNow,
+}: FakeBillingOptions): FakeBilling {
   const listeners = new Set<() => void>();
   let ownedPurchase = ownedProductId && createPurchase(ownedProductId);
   let completeDeferredRequest: (() => void) | undefined;
@@ -47,7 +47,7 @@ export function createFakeBilling({
   function createPurchase(productId: ProductId): Purchase {
     if (productId === PRODUCT_IDS.lifetime) return { productId, expiresAt: null };
     const monthCount = productId === PRODUCT_IDS.yearly ? 12 : 1;
-    return { productId, expiresAt: addMonths(getCurrentTime(), monthCount).toISOString() };
+    return { productId, expiresAt: addMonths(getNow(), monthCount).toISOString() };
   }
 
   function setOwnedProduct(productId: ProductId | null): void {

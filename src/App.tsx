@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { ToastHost } from './components/ToastHost';
 import { TranslatorProvider } from './components/TranslatorProvider';
+import { useEntitlementSync } from './hooks/useEntitlementSync';
 import { ServicesContext } from './hooks/useServices';
 import { useTodaySync } from './hooks/useTodaySync';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -19,6 +20,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 /** The part of the app that runs once the stored state is loaded. */
 function LoadedApp(): ReactNode {
   useTodaySync();
+  useEntitlementSync();
   return (
     <>
       <RootNavigator />

@@ -1,6 +1,9 @@
 import { TextInput } from 'react-native';
 
+import { createFakeAds } from '../dev/fakeAds';
+import { createFakeBilling } from '../dev/fakeBilling';
 import { BUNDLED_TAX_TABLES } from '../src/payroll/taxTables';
+import { PRODUCT_IDS } from '../src/services/billing';
 import { DomTaskRunner } from '../src/services/domTasks/DomTaskRunner';
 import { nativeSheets } from '../src/services/sheets/nativeSheets';
 import { FakeExporter } from './fakeExporter';
@@ -26,7 +29,7 @@ function createMemoryStorage() {
 }
 
 export function createTestServices(options) {
-  const { database, now = '2027-03-22T10:00', language = 'en' } = options;
+  const { database, now = '2027-03-22T10:00', language = 'en', pro = false } = options;
   const clock = { now: new Date(now) };
   const files = new FakeFiles();
   return {
@@ -36,6 +39,8 @@ export function createTestServices(options) {
     openDatabase: async () => database,
     storage: createMemoryStorage(),
     display: { useLanguage: () => language, useFontScale: () => 1, setColorScheme: jest.fn() },
+    billing: createFakeBilling({ ownedProductId: pro ? PRODUCT_IDS.yearly : null, getNow: () => clock.now }),
+    ads: createFakeAds(),
     haptics: { play: jest.fn() },
     dialogs: { confirm: jest.fn(async () => true) },
     sheets: nativeSheets,

@@ -4,9 +4,12 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useServices } from '../hooks/useServices';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasProfile } from '../store/selectors';
 import { useTheme } from '../theme/theme';
+import { renderWithProGate } from './ProGate';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,7 +29,7 @@ export function RootNavigator(): ReactNode {
   // The key discards the whole history when the profile is created or deleted.
   return (
     <NavigationContainer key={String(hasProfile)} theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderWithProGate}>
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -35,6 +38,8 @@ export function RootNavigator(): ReactNode {
             </Stack.Group>
           </>
         ) : null}
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

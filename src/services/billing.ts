@@ -8,6 +8,8 @@ export const PRODUCT_IDS = {
 export type Plan = keyof typeof PRODUCT_IDS;
 export type ProductId = (typeof PRODUCT_IDS)[Plan];
 
+export const PLANS = Object.keys(PRODUCT_IDS) as Plan[];
+
 export interface Product {
   id: ProductId;
   title: string;

@@ -1,4 +1,5 @@
 import { BUNDLED_TAX_TABLES } from '../payroll/taxTables';
+import { placeholderAds } from './ads';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { nativeDialogs } from './dialogs/nativeDialogs';
 import { nativeDisplay } from './display/nativeDisplay';
@@ -10,6 +11,7 @@ import { nativeImageNormalizer } from './imageNormalizer/nativeImageNormalizer';
 import { createDomKeyDeriver } from './keyDeriver/createDomKeyDeriver';
 import { createDomPdfReader } from './pdf/createDomPdfReader';
 import { nativeSecureRandom } from './secureRandom/nativeSecureRandom';
+import { nativeBilling } from './nativeBilling';
 import type { Services } from './services';
 import { nativeSheets } from './sheets/nativeSheets';
 import { openNativeDatabase } from './sqlite/openNativeDatabase';
@@ -32,6 +34,8 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     storage: createNativeStorage(options.storageKeyPrefix),
     display: nativeDisplay,
     haptics: nativeHaptics,
+    billing: nativeBilling,
+    ads: placeholderAds,
     dialogs: nativeDialogs,
     sheets: nativeSheets,
     domTaskRunner,

@@ -1,12 +1,12 @@
 import { loadStoreBillingModule } from '../../modules/store-billing';
 import { PRODUCT_IDS } from './billing';
-import { createNativeBilling } from './nativeBilling';
+import { nativeBilling } from './nativeBilling';
 
 jest.mock('../../modules/store-billing');
 
 function createBilling(storeModule) {
   jest.mocked(loadStoreBillingModule).mockReturnValue(storeModule);
-  return createNativeBilling();
+  return nativeBilling;
 }
 
 function rejectWithCode(code) {

@@ -35,34 +35,32 @@ function findProPurchase(storePurchases: StorePurchase[]): Purchase | null {
   return null;
 }
 
-export function createNativeBilling(): Billing {
-  const store = loadStoreBillingModule();
-
-  return {
-    async getProducts() {
-      const productIds = Object.values(PRODUCT_IDS);
-      const storeProducts = await store.getProducts(productIds).catch(throwBillingError);
-      return productIds.flatMap((id) =>
-        storeProducts.filter((product) => product.id === id).map((product) => ({ ...product, id })),
-      );
-    },
-    async purchase(productId) {
-      // After a downgrade the App Store returns the current product, which runs until its period ends.
-      const purchase = findProPurchase([await store.purchase(productId).catch(throwBillingError)]);
-      if (!purchase) throw new BillingError('refused');
-      return purchase;
-    },
-    restore: () => store.restorePurchases().then(findProPurchase, throwBillingError),
-    currentEntitlement: () => store.getActivePurchases().then(findProPurchase, throwBillingError),
-    subscribeToChanges(listener) {
-      const subscription = store.addListener('onPurchasesChange', listener);
-      return () => subscription.remove();
-    },
-    openSubscriptionSettings: () =>
-      Linking.openURL(
-        Platform.OS === 'ios'
-          ? 'https://apps.apple.com/account/subscriptions'
-          : 'https://play.google.com/store/account/subscriptions',
-      ),
-  };
-}
+export const nativeBilling: Billing = {
+  async getProducts() {
+    const productIds = Object.values(PRODUCT_IDS);
+    const storeProducts = await loadStoreBillingModule().getProducts(productIds).catch(throwBillingError);
+    return productIds.flatMap((id) =>
+      storeProducts.filter((product) => product.id === id).map((product) => ({ ...product, id })),
+    );
+  },
+  async purchase(productId) {
+    const storePurchase = await loadStoreBillingModule().purchase(productId).catch(throwBillingError);
+    // After a downgrade the App Store returns the current product, which runs until its period ends.
+    const purchase = findProPurchase([storePurchase]);
+    if (!purchase) throw new BillingError('refused');
+    return purchase;
+  },
+  restore: () => loadStoreBillingModule().restorePurchases().then(findProPurchase, throwBillingError),
+  currentEntitlement: () =>
+    loadStoreBillingModule().getActivePurchases().then(findProPurchase, throwBillingError),
+  subscribeToChanges(listener) {
+    const subscription = loadStoreBillingModule().addListener('onPurchasesChange', listener);
+    return () => subscription.remove();
+  },
+  openSubscriptionSettings: () =>
+    Linking.openURL(
+      Platform.OS === 'ios'
+        ? 'https://apps.apple.com/account/subscriptions'
+        : 'https://play.google.com/store/account/subscriptions',
+    ),
+};

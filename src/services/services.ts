@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { SqlConnection } from '../database/connection';
 import type { TaxTables } from '../payroll/taxTables';
+import type { Ads } from './ads';
+import type { Billing } from './billing';
 import type { DatePickerProps } from './datePicker/datePicker';
 import type { Dialogs } from './dialogs/dialogs';
 import type { Display } from './display/display';
@@ -25,6 +27,8 @@ export interface Services {
   storage: KeyValueStorage;
   display: Display;
   haptics: Haptics;
+  billing: Billing;
+  ads: Ads;
   dialogs: Dialogs;
   sheets: Sheets;
   domTaskRunner: DomTaskRunner;

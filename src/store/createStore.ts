@@ -12,11 +12,13 @@ import { getMonthKey, toDateKey } from '../payroll/dates';
 import type { TaxTables } from '../payroll/taxTables';
 import type { Services } from '../services/services';
 import { calendarSlice } from './calendarSlice';
+import { entitlementSlice } from './entitlementSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recordsSlice } from './recordsSlice';
 
 const rootReducer = combineReducers({
   calendar: calendarSlice.reducer,
+  entitlement: entitlementSlice.reducer,
   preferences: preferencesSlice.reducer,
   records: recordsSlice.reducer,
   taxTables: (tables: TaxTables = {}) => tables,

@@ -1,4 +1,5 @@
 import type { AppThunk } from './createStore';
+import { loadEntitlement } from './entitlementSlice';
 import { loadPreferences } from './preferencesSlice';
 import { loadRecords } from './recordsSlice';
 
@@ -8,7 +9,7 @@ export function loadStoredState(): AppThunk {
     // Removes what an interrupted run left behind. A failure is retried at the next launch.
     services.files.clearTemporaryFiles().catch(() => undefined);
     // Unreadable key-value storage leaves the defaults in place.
-    const settings = Promise.allSettled([dispatch(loadPreferences())]);
+    const settings = Promise.allSettled([dispatch(loadPreferences()), dispatch(loadEntitlement())]);
     await dispatch(loadRecords()).finally(() => settings);
   };
 }

@@ -1,10 +1,14 @@
 import { common } from './common';
+import { legal } from './legal';
 import { dayEntry, month } from './month';
 import { payroll } from './payroll';
+import { pro } from './pro';
 
 export const tr = {
   common,
   dayEntry,
+  legal,
   month,
   payroll,
+  pro,
 };

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { useTranslator } from '../../hooks/useTranslator';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
+
+const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
+
+export function PaywallFooter(): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useTranslator();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+  return (
+    <View>
+      <Button
+        label={t('pro.restore')}
+        variant="plain"
+        isCompact
+        isLoading={isRestoring}
+        onPress={restorePurchases}
+      />
+      <Text variant="caption" color="secondary" align="center">
+        {t('pro.renewalTerms')}
+      </Text>
+      <View style={styles.links}>
+        {LEGAL_DOCUMENTS.map((document) => (
+          <Touchable
+            key={document}
+            role="link"
+            onPress={() => navigation.navigate('Legal', { document })}
+            style={styles.link}
+          >
+            <Text variant="caption" weight="semibold" color="blue">
+              {t(`legal.${document}.title`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
+});

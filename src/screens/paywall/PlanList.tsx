@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { useTranslator } from '../../hooks/useTranslator';
+import { type Plan, PLANS, PRODUCT_IDS } from '../../services/billing';
+import { createStyles, useTheme } from '../../theme/theme';
+import { MIN_TARGET_SIZE, RADII } from '../../theme/tokens';
+import { PlanCard } from './PlanCard';
+import { useProducts } from './useProducts';
+import { usePurchase } from './usePurchase';
+
+const BUY_BUTTON_WIDTH = 108;
+
+/** The plans on sale, other than `currentPlan`. */
+export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslator();
+  const { products, reloadProducts } = useProducts();
+  const { awaitedPlan, pendingPlan, buyPlan, cancelWait } = usePurchase();
+
+  if (products?.length === 0) {
+    return (
+      <Card style={styles.unavailable}>
+        <EmptyState
+          icon="cloud-offline"
+          hue="orange"
+          title={t('pro.unavailable.title')}
+          message={t('pro.unavailable.message')}
+        >
+          <Button label={t('common.retry')} variant="tinted" onPress={reloadProducts} />
+        </EmptyState>
+      </Card>
+    );
+  }
+
+  function renderPlan(plan: Plan): ReactNode {
+    const isHighlighted = plan === 'yearly' && currentPlan === undefined;
+    if (products === undefined) {
+      return (
+        <PlanCard key={plan} plan={plan} isHighlighted={isHighlighted}>
+          <View style={styles.pricePlaceholder}>
+            <ActivityIndicator aria-label={t('pro.loadingPlans')} color={colors.secondaryText} />
+          </View>
+        </PlanCard>
+      );
+    }
+
+    const price = products.find(({ id }) => id === PRODUCT_IDS[plan])?.price;
+    if (price === undefined) {
+      return null;
+    }
+    const isAwaited = plan === awaitedPlan;
+    return (
+      <PlanCard
+        key={plan}
+        plan={plan}
+        isHighlighted={isHighlighted}
+        caption={isAwaited ? t('pro.waiting') : undefined}
+      >
+        <Button
+          label={price}
+          accessibilityLabel={t('pro.buy', { plan: t(`pro.plans.${plan}.name`), price })}
+          variant={isHighlighted ? 'primary' : 'tinted'}
+          isCompact
+          isLoading={isAwaited}
+          isDisabled={awaitedPlan !== null && !isAwaited}
+          onPress={() => void buyPlan(plan)}
+          style={styles.buyButton}
+        />
+      </PlanCard>
+    );
+  }
+
+  return (
+    <>
+      {pendingPlan !== null && pendingPlan !== currentPlan && (
+        <Notice icon="hourglass" title={t('pro.pending.title')} message={t('pro.pending.message')} />
+      )}
+      {PLANS.filter((plan) => plan !== currentPlan).map(renderPlan)}
+      {awaitedPlan !== null && (
+        <Button label={t('common.cancel')} variant="tinted" hue="gray" isCompact onPress={cancelWait} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  unavailable: { padding: 0 },
+  buyButton: { minWidth: BUY_BUTTON_WIDTH },
+  pricePlaceholder: {
+    minWidth: BUY_BUTTON_WIDTH,
+    height: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+    backgroundColor: colors.fill,
+  },
+}));
