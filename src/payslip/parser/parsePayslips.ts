@@ -33,8 +33,8 @@ function listUnmatchedLines(
   const personWordSet = new Set(personWords);
   return entries
     .filter(
-      ({ concept, amount }) =>
-        UNMATCHED_CONCEPTS.includes(concept) && amount > 0 && !usedAmounts.includes(amount),
+      ({ concept, amount, isTentative }) =>
+        UNMATCHED_CONCEPTS.includes(concept) && !isTentative && amount > 0 && !usedAmounts.includes(amount),
     )
     .map(({ label, amount }) => ({
       label: label.replace(/:$/, ''),

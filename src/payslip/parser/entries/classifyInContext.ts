@@ -11,6 +11,10 @@ import { SUBJECT_TAGS, type Concept } from '../labels/labelRules';
 
 /** The words of labels that mean nothing without a subject, such as `Matrah` and `İşçi Prim Tutarı`. */
 const GENERIC_TAGS: Tag[] = [
+  'employer',
+  'cumulative',
+  'previous',
+  'paid',
   'base',
   'worker',
   'share',
@@ -40,12 +44,14 @@ export function isGenericLabel(tags: Tags): boolean {
   return hasOnlyTags(tags, GENERIC_TAGS);
 }
 
-function addSubject(tags: Tags, { group, section }: LabelContext): Tags {
-  const context = group ?? section;
+function addSubject(tags: Tags, { column, group, section }: LabelContext): Tags {
+  const context = column && hasAnyTag(column, SUBJECT_TAGS) ? column : (group ?? section);
   const subjectTags = SUBJECT_TAGS.filter((tag) => context?.has(tag));
   // `SGK VE VERGİ` names two subjects, but `İŞSİZLİK SİGORTASI` and `DAMGA VERGİSİ` name one.
   const isOneSubject = !(context?.has('sgk') && context.has('tax'));
-  return isGenericLabel(tags) && isOneSubject ? joinTags(tags, subjectTags) : tags;
+  // `Ödenecek Tutar` is the net pay under any heading, and `Yıl İçi Toplam` needs no subject.
+  const isComplete = context !== column && hasAnyTag(tags, ['paid', 'cumulative']);
+  return isGenericLabel(tags) && isOneSubject && !isComplete ? joinTags(tags, subjectTags) : tags;
 }
 
 function classifyInSection(classification: Classification, tags: Tags, section: Tags): Classification {

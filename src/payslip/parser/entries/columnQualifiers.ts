@@ -1,5 +1,6 @@
 import { hasOnlyTags, type Tags } from '../labels/classifyLabel';
 import type { Tag } from '../labels/keywords';
+import { SUBJECT_TAGS } from '../labels/labelRules';
 import { isAmountCell, isTextCell, type Cell, type TextCell } from '../layout/cells';
 import { measureOverlap } from '../layout/rows';
 import { alignColumns } from './alignColumns';
@@ -30,7 +31,8 @@ const QUALIFIER_TAGS: Tag[] = [
   'paid',
   'earning',
   'deduction',
-  'tax',
+  'income',
+  ...SUBJECT_TAGS,
 ];
 
 function isQualifier(cell: TextCell): boolean {

@@ -24,14 +24,15 @@ export const KEYWORDS = {
   after: 'sonrası*, kalan*, kesilen*, kesilecek*, düşül*, after, payable',
   previous: 'önceki*, önc, dev, devreden*, devr, devir*, geçen*, geçmiş*, eski, dönem başı, previous',
   carryOver: 'devir*, sonraki*, aktarılan*, tavan*, taban*, aşan',
-  cumulative: 'kümül*, küm, kgvm, yıl içi, yıllık, süregelen*, birikmiş*, birikimli*, cumulative, ytd',
+  cumulative:
+    'kümül*, küm, kgvm, yıl içi, yıl başı*, yıllık, süregelen*, birikmiş*, birikimli*, cumulative, ytd',
   bracket: 'dilim*',
 
   // Totals
   total: 'toplam*, top, topl, tpl, tüm, yekün*, total*',
   gross: 'brüt*, gross',
   net: 'net, n öden*',
-  paid: 'ödenen*, ödenecek*, n öden*, ele geçe*, net istihkak*, net ödeme*, bankaya*, yatan, yatırılan*, yatacak*, net pay*, take home, paid',
+  paid: 'ödenen*, ödenecek*, n öden*, ele geçe*, net istihkak*, net ödeme*, bankaya*, yatan, yatırıl*, yatacak*, net pay*, take home, paid',
   earning: 'kazanç*, kaz, ödeme*, hakediş*, istihkak*, tahakkuk*, ekgelir*, earning*, payments',
   deduction: 'kesinti*, kes, kesint*, deduction*',
   legal: 'yasal*, kanuni*, statutory, legal',

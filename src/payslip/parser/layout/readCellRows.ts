@@ -1,81 +1,107 @@
 import { hasOnlyTags } from '../labels/classifyLabel';
 import type { Tag } from '../labels/keywords';
-import { createTextCell, groupIntoCells, isAmountCell, isTextCell, type Cell, type TextCell } from './cells';
+import { createTextCell, groupIntoCells, isTextCell, type Cell, type TextCell } from './cells';
 import { groupIntoRows, measureOverlap, type Span } from './rows';
 import { findMedian } from './statistics';
 
-/** The largest distance between the lines of one label, in text heights and in table row pitches. */
-const MAX_LINE_DISTANCE = 1.9;
-const MAX_PITCH_SHARE = 0.82;
+/** In text heights: the largest distance between two labels of a column, and between two lines of a label. */
+const MAX_ROW_DISTANCE = 3.2;
+const MAX_LINE_DISTANCE = 1.55;
+/** The lines of a label are closer than this share of the distance between table rows. */
+const MAX_PITCH_SHARE = 0.86;
+const MAX_LINE_COUNT = 4;
 /** Words that end a label and cannot start one. */
 const CONTINUATION_TAGS: Tag[] = ['base', 'exemption', 'share', 'worker', 'employer', 'before', 'after'];
 
-function getTop(cell: Span): number {
-  return cell.y - (cell.lineSpread ?? 0);
+interface Line {
+  cell: TextCell;
+  /** True when a number follows the line in its row. */
+  hasNumber: boolean;
 }
 
-function getBottom(cell: Span): number {
-  return cell.y + (cell.lineSpread ?? 0);
-}
-
-/** Returns the distance from a label to the one below it, over the labels that have an amount. */
-function measureRowPitch(valuedLabels: TextCell[]): number {
-  const distances = valuedLabels.flatMap((label, index) => {
-    const below = valuedLabels.slice(index + 1, index + 9).find((other) => measureOverlap(label, other) > 0);
-    return below ? below.y - label.y : [];
-  });
-  return findMedian(distances, (distance) => distance);
-}
-
-/** Joins the lines of labels that wrap inside their table cell, and returns all cells. */
-function joinWrappedLabels(rows: Cell[][], isOcr: boolean): Cell[] {
-  const valuedLabels = new Set(
-    rows.flatMap((row) =>
-      row.filter(
-        (cell, index): cell is TextCell => isTextCell(cell) && (row[index + 1]?.kind ?? 'text') !== 'text',
-      ),
-    ),
-  );
-  const maxLineDistance = measureRowPitch([...valuedLabels]) * MAX_PITCH_SHARE;
-  const amounts = rows.flat().filter(isAmountCell);
-
-  const isWrapped = (upper: TextCell, lower: TextCell): boolean => {
-    const height = Math.max(upper.height, lower.height);
-    const distance = lower.y - getBottom(upper);
-    if (distance > MAX_LINE_DISTANCE * height || Math.abs(upper.left - lower.left) > height) {
-      return false;
-    }
-    if (valuedLabels.has(upper) !== valuedLabels.has(lower)) {
-      return (
-        distance < maxLineDistance || (valuedLabels.has(upper) && hasOnlyTags(lower.tags, CONTINUATION_TAGS))
-      );
-    }
-    const middleY = (getTop(upper) + lower.y) / 2;
-    return (
-      !valuedLabels.has(upper) &&
-      amounts.some((amount) => amount.left > lower.right && Math.abs(amount.y - middleY) < distance / 4)
+/** Returns the runs of left-aligned lines that follow each other down the page. */
+function groupIntoColumns(lines: Line[], textHeight: number): Line[][] {
+  const columns: Line[][] = [];
+  let openColumns: Line[][] = [];
+  for (const line of [...lines].sort((a, b) => a.cell.y - b.cell.y)) {
+    const { left, y } = line.cell;
+    openColumns = openColumns.filter((column) => y - column.at(-1)!.cell.y <= MAX_ROW_DISTANCE * textHeight);
+    const column = openColumns.find(
+      (candidate) => Math.abs(candidate.at(-1)!.cell.left - left) < textHeight / 2,
     );
-  };
-
-  const labels: TextCell[] = [];
-  for (const lower of rows.flat().filter(isTextCell)) {
-    const upper = labels.slice(-12).find((candidate) => candidate.y < lower.y && isWrapped(candidate, lower));
-    if (!upper) {
-      labels.push(lower);
-      continue;
+    if (column) {
+      column.push(line);
+    } else {
+      columns.push([line]);
+      openColumns.push(columns.at(-1)!);
     }
-    const lineSpread = (lower.y - getTop(upper)) / 2;
-    const text = `${upper.text} ${lower.text}`;
-    const right = Math.max(upper.right, lower.right);
-    const joined = createTextCell({ ...upper, text, right, y: lower.y - lineSpread, lineSpread }, isOcr);
-    labels[labels.indexOf(upper)] = joined;
-    valuedLabels.add(joined);
   }
-  return [...labels, ...rows.flat().filter((cell) => !isTextCell(cell))];
+  return columns;
 }
 
-/** Returns the labels and numbers of a page in rows, from top to bottom. */
+/** Two neighbours that both have a number are in different rows; without such a pair, the widest gap is. */
+function measureRowPitch(column: Line[]): number {
+  const gaps = column.slice(1).map((line, index) => ({
+    distance: line.cell.y - column[index]!.cell.y,
+    isBetweenRows: line.hasNumber && column[index]!.hasNumber,
+  }));
+  const rowGaps = gaps.filter((gap) => gap.isBetweenRows).map((gap) => gap.distance);
+  return rowGaps.length > 0 ? Math.min(...rowGaps) : Math.max(0, ...gaps.map((gap) => gap.distance));
+}
+
+/** Splits a column into labels of one or more lines, each with at most one line that has a number. */
+function groupIntoLabels(column: Line[], textHeight: number): Line[][] {
+  const maxDistance = MAX_LINE_DISTANCE * textHeight;
+  const maxTightDistance = Math.min(maxDistance, MAX_PITCH_SHARE * measureRowPitch(column));
+  const labels: Line[][] = [];
+  for (const line of column) {
+    const label = labels.at(-1) ?? [];
+    const distance = line.cell.y - (label.at(-1)?.cell.y ?? -Infinity);
+    const hasNumber = label.some((other) => other.hasNumber);
+    const isContinuation =
+      hasNumber && distance < maxDistance && hasOnlyTags(line.cell.tags, CONTINUATION_TAGS);
+    const hasRoom = label.length < MAX_LINE_COUNT && !(hasNumber && line.hasNumber);
+    if (hasRoom && (distance < maxTightDistance || isContinuation)) {
+      label.push(line);
+    } else {
+      labels.push([line]);
+    }
+  }
+  return labels;
+}
+
+function joinLines(cells: TextCell[], isOcr: boolean): TextCell {
+  const [first] = cells as [TextCell];
+  const lineSpread = (cells.at(-1)!.y - first.y) / 2;
+  const text = cells.map((cell) => cell.text).join(' ');
+  const right = Math.max(...cells.map((cell) => cell.right));
+  return createTextCell({ ...first, text, right, y: first.y + lineSpread, lineSpread }, isOcr);
+}
+
+function hasNumberBeside(label: TextCell, numbers: Cell[]): boolean {
+  const reach = (label.lineSpread ?? 0) + label.height / 2;
+  return numbers.some(
+    (number) =>
+      number.left > label.left && measureOverlap(number, label) < 0 && Math.abs(number.y - label.y) < reach,
+  );
+}
+
+/** Returns the labels and numbers of a page in rows. A label that wraps beside its number becomes one cell. */
 export function readCellRows(wordRows: Span[][], isOcr: boolean): Cell[][] {
   const rows = wordRows.map((words) => groupIntoCells(words, isOcr));
-  return groupIntoRows(joinWrappedLabels(rows, isOcr));
+  const numbers = rows.flat().filter((cell) => !isTextCell(cell));
+  const lines = rows.flatMap((row) =>
+    row.flatMap((cell, index) =>
+      isTextCell(cell) ? { cell, hasNumber: (row[index + 1]?.kind ?? 'text') !== 'text' } : [],
+    ),
+  );
+  const textHeight = findMedian(lines, (line) => line.cell.height);
+  const labels = groupIntoColumns(lines, textHeight)
+    .flatMap((column) => groupIntoLabels(column, textHeight))
+    .flatMap((label) => {
+      const cells = label.map((line) => line.cell);
+      const joined = cells.length > 1 ? joinLines(cells, isOcr) : undefined;
+      return joined && hasNumberBeside(joined, numbers) ? joined : cells;
+    });
+  return groupIntoRows([...labels, ...numbers]);
 }

@@ -2,6 +2,8 @@ import { findMedian, findMinimum } from './statistics';
 
 /** How far the centres of two neighbours in a row may differ, in text heights. */
 const ROW_TOLERANCE = 0.55;
+/** Among level rows, the one that ends nearest wins, since the others may belong to a table further left. */
+const GAP_WEIGHT = 0.05;
 
 /** Level text between two x coordinates. */
 export interface Span {
@@ -33,9 +35,10 @@ export function groupIntoRows<Item extends Span>(spans: Item[]): Item[][] {
   for (const span of [...spans].sort((a, b) => a.left - b.left)) {
     const row = findMinimum(rows, (candidate) => {
       const last = candidate[candidate.length - 1]!;
-      const distance = Math.abs(last.y - span.y) - (last.lineSpread ?? 0);
+      const distance = Math.abs(last.y - span.y);
       const tolerance = ROW_TOLERANCE * Math.max(textHeight, Math.min(last.height, span.height));
-      return distance <= tolerance ? distance : Infinity;
+      const isLevel = distance <= tolerance + (last.lineSpread ?? 0);
+      return isLevel ? distance + GAP_WEIGHT * (span.left - last.right) : Infinity;
     });
     if (row) {
       row.push(span);

@@ -12,6 +12,9 @@ import {
   type Reading,
 } from './readings';
 
+/** Earnings further from the gross total are net amounts or lack a part, rather than being misprinted. */
+const MAX_MISPRINT_SHARE = 0.1;
+
 export interface Earnings {
   basePay?: Reading;
   absenceCut?: Reading;
@@ -68,8 +71,9 @@ export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined)
   const balance = findBalance(listSubsetSums(extras));
   if (balance) {
     // A gross total alone says nothing of the base pay when other earnings are printed.
+    const mayHaveOtherEarnings = listAmounts(entries, 'extraEarning', 'unknown').some(Boolean);
     const isRepeatedTotal =
-      baseReadings.length === 0 && balance.basePay?.amount === grossTotal && extras.some(Boolean);
+      baseReadings.length === 0 && balance.basePay?.amount === grossTotal && mayHaveOtherEarnings;
     return {
       basePay: isRepeatedTotal ? undefined : confirmReading(balance.basePay, true),
       absenceCut: confirmReading(balance.absenceCut, true),
@@ -86,6 +90,14 @@ export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined)
     absenceCut: cut && { ...cut, isAmbiguous: true },
   };
   const isBalanced = looseBalance !== undefined;
+  const wages = (basePay?.amount ?? NaN) + (overtimeTotal?.amount ?? 0);
+  const isFarOff = listSubsetSums(extras).every(
+    (extraSum) => Math.abs((wages + extraSum) / (grossTotal ?? NaN) - 1) > MAX_MISPRINT_SHARE,
+  );
+  if (!isBalanced && isFarOff) {
+    const flag = (reading?: Reading): Reading | undefined => reading && { ...reading, isAmbiguous: true };
+    return { basePay: flag(basePay), overtimeTotal: flag(overtimeTotal), absenceCut, isBalanced };
+  }
   const confirmTotal = (reading: Reading | undefined, totals: Kurus[]): Reading | undefined =>
     confirmReading(reading, isBalanced && totals.includes(reading?.amount ?? 0));
   return {

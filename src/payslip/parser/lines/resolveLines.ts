@@ -26,6 +26,11 @@ import {
 
 type Readings = Partial<Record<PayslipLineKey, Reading>>;
 
+const CORE_LINE_KEYS: PayslipLineKey[] = ['grossTotal', 'sgkWorker', 'incomeTax', 'stampDuty', 'net'];
+const MIN_STRAY_AMOUNT_COUNT = 3;
+const MIN_WORKER_RATE = 0.07;
+const MAX_WORKER_RATE = 0.16;
+
 /** Beyond these shares of the gross total, an unconfirmed amount more likely belongs to another label. */
 const PLAUSIBLE_SHARES: Partial<Record<PayslipLineKey, [min: number, max: number]>> = {
   basePay: [0.02, 30],
@@ -36,6 +41,7 @@ const PLAUSIBLE_SHARES: Partial<Record<PayslipLineKey, [min: number, max: number
   taxBase: [0.05, 1.1],
   incomeTax: [0, 0.42],
   taxBeforeExemption: [0, 0.42],
+  minWageTaxExemption: [0, 0.27],
   stampDuty: [0, 0.03],
   net: [0.02, 1.2],
 };
@@ -70,15 +76,34 @@ function isPlausible(key: PayslipLineKey, amount: Kurus, grossTotal = 0): boolea
   return grossTotal === 0 || (amount >= grossTotal * minShare && amount <= grossTotal * maxShare);
 }
 
+/** Returns whether so much is unexplained that labels may have been paired with the wrong amounts. */
+function isLayoutDoubtful(entries: Entry[], readings: Readings): boolean {
+  const strayAmounts = listAmounts(entries, 'unknown', 'plainBase', 'plainShare').filter(Boolean);
+  const lacksCoreLine = CORE_LINE_KEYS.some((key) => !readings[key] || readings[key].isAmbiguous);
+  return strayAmounts.length >= MIN_STRAY_AMOUNT_COUNT && lacksCoreLine && !readings.net?.isConfirmed;
+}
+
+/** OCR can add the same digit to several amounts, such as a 1 for `₺`, which sums do not reveal. */
+function hasScaleError({ sgkBase, sgkWorker, net }: Readings): boolean {
+  const rate = (sgkWorker?.amount ?? NaN) / (sgkBase?.amount ?? NaN);
+  return (rate < MIN_WORKER_RATE || rate > MAX_WORKER_RATE) && !sgkWorker?.isConfirmed && !net?.isConfirmed;
+}
+
 /** A text layer is exact, so a clear label suffices. A recognized amount also needs arithmetic to agree. */
-function toParsedLines(readings: Readings, isOcr: boolean): ParsedPayslip['lines'] {
+function toParsedLines(entries: Entry[], readings: Readings): ParsedPayslip['lines'] {
+  const isOcr = entries.some((entry) => entry.isOcr);
+  const trustsLabels = !isOcr && !isLayoutDoubtful(entries, readings);
+  const trustsArithmetic = !(isOcr && hasScaleError(readings));
   const lines: ParsedPayslip['lines'] = {};
   for (const key of PAYSLIP_LINE_KEYS) {
     const reading = readings[key];
     if (reading) {
       const isClear =
-        !isOcr && !reading.isAmbiguous && isPlausible(key, reading.amount, readings.grossTotal?.amount);
-      lines[key] = { amount: reading.amount, isUncertain: !reading.isConfirmed && !isClear };
+        trustsLabels && !reading.isAmbiguous && isPlausible(key, reading.amount, readings.grossTotal?.amount);
+      lines[key] = {
+        amount: reading.amount,
+        isUncertain: !isClear && !(trustsArithmetic && reading.isConfirmed),
+      };
     }
   }
   return lines;
@@ -135,10 +160,7 @@ export function resolveLines(
     }),
   };
   return {
-    lines: toParsedLines(
-      readings,
-      entries.some((entry) => entry.isOcr),
-    ),
+    lines: toParsedLines(entries, readings),
     isUnemploymentMerged: contributions.isUnemploymentMerged,
   };
 }

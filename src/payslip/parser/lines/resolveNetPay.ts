@@ -169,8 +169,8 @@ function flagCloseCall(
  * balance, the payslip or its reading has an error, and the lines are returned as labelled.
  */
 export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPay {
-  const otherDeductions = readOtherDeductions(entries);
-  const otherAmount = otherDeductions?.amount ?? 0;
+  const labelledOther = readOtherDeductions(entries);
+  const otherAmount = labelledOther?.amount ?? 0;
   const grosses = listGrossReadings(entries);
   const nets = listNetReadings(entries, otherAmount > 0);
   const balance = findBalance(entries, evidence, grosses, nets);
@@ -178,6 +178,13 @@ export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPa
     return balance;
   }
 
+  // Without a balance, an unknown line may be a further deduction.
+  const isSumOfItems = listAmounts(entries, 'otherDeductions').length === 0;
+  const mayBeIncomplete = isSumOfItems && listAmounts(entries, 'unknown').some(Boolean);
+  const otherDeductions = labelledOther && {
+    ...labelledOther,
+    isAmbiguous: labelledOther.isAmbiguous || mayBeIncomplete,
+  };
   const [grossTotal] = grosses;
   const [net] = nets;
   const subtotals = [

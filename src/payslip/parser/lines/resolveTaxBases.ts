@@ -13,6 +13,8 @@ import {
 import type { Contributions } from './resolveContributions';
 import { calculateTaxAfter, listFlatTaxes, type Statute } from './statute';
 
+const MAX_TAX_SHARE = 0.6;
+
 /** The tax base is gross pay less contributions and reductions, and the step between the cumulative bases. */
 export function resolveTaxBase(entries: Entry[], contributions: Contributions): Reading | undefined {
   const { sgkWorker, unemploymentAmounts } = contributions;
@@ -65,8 +67,8 @@ export function resolveCumulativeBase(entries: Entry[], evidence: CumulativeEvid
   const isTaxDecisive = !fullTaxes.some((tax) => matchesAny(tax, listFlatTaxes(statute, taxBase.amount)));
   const deriveEnd = (baseStart: Kurus, isAmbiguous: boolean): Reading => ({
     amount: baseStart + taxBase.amount,
-    isConfirmed: isSteadySalary(baseStart) || (isTaxDecisive && fitsTax(baseStart)),
-    isAmbiguous,
+    isConfirmed: taxBase.isConfirmed && (isSteadySalary(baseStart) || (isTaxDecisive && fitsTax(baseStart))),
+    isAmbiguous: isAmbiguous || (taxBase.isAmbiguous && !taxBase.isConfirmed),
   });
 
   const printedStarts = listAmounts(
@@ -86,11 +88,7 @@ export function resolveCumulativeBase(entries: Entry[], evidence: CumulativeEvid
     return end;
   }
   if (start && (!end || end.isAmbiguous || end.amount === start.amount)) {
-    const derived = deriveEnd(
-      start.amount,
-      start.isAmbiguous || (taxBase.isAmbiguous && !taxBase.isConfirmed),
-    );
-    return { ...derived, isConfirmed: derived.isConfirmed && taxBase.isConfirmed };
+    return deriveEnd(start.amount, start.isAmbiguous);
   }
   if (!end) {
     return undefined;
@@ -102,5 +100,8 @@ export function resolveCumulativeBase(entries: Entry[], evidence: CumulativeEvid
   }
   // Both a steady salary before this month and a hire in February print this amount; so does a monthly total.
   const isUndecidable = earlierMonthCount > 0 && (isSteadySalary(end.amount) || baseStart === 0);
-  return deriveEnd(baseStart, end.isAmbiguous || isUndecidable);
+  // `Kümülatif Gelir Vergisi` is a base when it is too large to be the tax paid so far.
+  const exceedsAnyTax =
+    ends.length === 1 && end.amount > MAX_TAX_SHARE * taxBase.amount * (earlierMonthCount + 1);
+  return deriveEnd(baseStart, (end.isAmbiguous && !exceedsAnyTax) || isUndecidable);
 }
