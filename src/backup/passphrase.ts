@@ -10,3 +10,7 @@ export function normalizePassphrase(passphrase: string): string {
 export function encodePassphrase(passphrase: string): Uint8Array {
   return utf8ToBytes(normalizePassphrase(passphrase));
 }
+
+export function isPassphraseLongEnough(passphrase: string): boolean {
+  return [...normalizePassphrase(passphrase)].length >= MIN_PASSPHRASE_LENGTH;
+}

@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
 import { useServices } from '../hooks/useServices';
+import { BackupConfirmationScreen } from '../screens/backup/BackupConfirmationScreen';
+import { BackupExportScreen } from '../screens/backup/BackupExportScreen';
+import { BackupRestoreScreen } from '../screens/backup/BackupRestoreScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
@@ -40,6 +44,12 @@ export function RootNavigator(): ReactNode {
         ) : null}
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="BackupExport" component={BackupExportScreen} />
+        <Stack.Screen name="BackupRestore" component={BackupRestoreScreen} />
+        <Stack.Group {...sheets}>
+          <Stack.Screen name="BackupConfirmation" component={BackupConfirmationScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

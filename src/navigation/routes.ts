@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Backup } from '../backup/payload';
 import type { DateKey, MonthKey } from '../payroll/dates';
 
 export type TabParamList = {
@@ -21,6 +22,9 @@ export type RootStackParamList = {
   Severance: undefined;
   PayslipCheck: { month: MonthKey };
   Backup: undefined;
+  BackupExport: undefined;
+  BackupRestore: undefined;
+  BackupConfirmation: { backup: Backup };
   Paywall: undefined;
   Legal: { document: 'disclaimer' | 'privacy' | 'terms' };
 };

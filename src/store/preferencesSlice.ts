@@ -10,12 +10,15 @@ export interface Preferences {
   language: Language | 'system';
   theme: ThemePreference;
   isHapticsEnabled: boolean;
+  /** The backup that was last exported or restored. `profileCreatedAt` identifies the profile that it holds. */
+  lastBackup: { createdAt: string; profileCreatedAt: string } | null;
 }
 
 const initialState: Preferences = {
   language: 'system',
   theme: 'system',
   isHapticsEnabled: true,
+  lastBackup: null,
 };
 
 export const preferencesSlice = createSlice({

@@ -1,4 +1,5 @@
 import type { tr } from '../tr';
+import { backup } from './backup';
 import { common } from './common';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
@@ -6,6 +7,7 @@ import { payroll } from './payroll';
 import { pro } from './pro';
 
 export const en: typeof tr = {
+  backup,
   common,
   dayEntry,
   legal,

@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { common } from './common';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
@@ -5,6 +6,7 @@ import { payroll } from './payroll';
 import { pro } from './pro';
 
 export const tr = {
+  backup,
   common,
   dayEntry,
   legal,
