@@ -1,17 +1,23 @@
 import type { tr } from '../tr';
 import { backup } from './backup';
+import { chart } from './chart';
 import { common } from './common';
+import { exportMessages } from './export';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
+import { monthResult } from './monthResult';
 import { payroll } from './payroll';
 import { pro } from './pro';
 
 export const en: typeof tr = {
   backup,
+  chart,
   common,
   dayEntry,
+  export: exportMessages,
   legal,
   month,
+  monthResult,
   payroll,
   pro,
 };

@@ -1,0 +1,3 @@
+import type { chart as turkishChart } from '../tr/chart';
+
+export const chart: typeof turkishChart = { thousands: '%{value}K', millions: '%{value}M' };

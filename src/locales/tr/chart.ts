@@ -1,0 +1,1 @@
+export const chart = { thousands: '%{value}B', millions: '%{value}Mn' };
