@@ -2,7 +2,7 @@ import { bytesToUtf8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { z } from 'zod';
 
 import { instantSchema } from '../records/fieldSchemas';
-import { hasAscendingKeys, LIST_NAMES, type Records } from '../records/records';
+import { EMPTY_RECORDS, LIST_NAMES, putRows, type Records } from '../records/records';
 import { recordsSchema } from '../records/recordsSchema';
 import { BackupError } from './BackupError';
 
@@ -10,6 +10,17 @@ export interface Backup {
   /** In ISO 8601. */
   createdAt: string;
   records: Records;
+}
+
+/** Orders each list by key. A row with a repeated key replaces the earlier row. */
+function sortRecords(records: Records): Records {
+  const initialRecords: Records = { ...EMPTY_RECORDS, profile: records.profile };
+  return LIST_NAMES.reduce((sorted, name) => putRows(sorted, name, records[name]), initialRecords);
+}
+
+function hasUniqueKeys(records: Records): boolean {
+  const sortedRecords = sortRecords(records);
+  return LIST_NAMES.every((name) => sortedRecords[name].length === records[name].length);
 }
 
 function hasValidReferences({ recurringItems, recurringItemOverrides }: Records): boolean {
@@ -22,15 +33,14 @@ const backupSchema: z.ZodType<Backup> = z.object({
   createdAt: instantSchema,
   records: recordsSchema
     .refine((records) => records.profile !== null, 'profile must not be null')
-    .refine(
-      (records) => LIST_NAMES.every((name) => hasAscendingKeys(records, name)),
-      'Keys must be unique and ascending',
-    )
-    .refine(hasValidReferences, 'Each recurringItemId must refer to a recurring item'),
+    .refine(hasUniqueKeys, 'The keys of each list must be unique')
+    .refine(hasValidReferences, 'Each recurringItemId must refer to a recurring item')
+    .transform(sortRecords),
 });
 
+/** Throws for a backup that `decodePayload` would refuse, so that the failure does not wait for a restore. */
 export function encodePayload(backup: Backup): Uint8Array {
-  return utf8ToBytes(JSON.stringify(backup));
+  return utf8ToBytes(JSON.stringify(backupSchema.parse(backup)));
 }
 
 /** Validates every row, and drops fields that the schema does not name. */

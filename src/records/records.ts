@@ -72,11 +72,6 @@ function compareKeys<Name extends ListName>(name: Name, first: Row<Name>, second
   return 0;
 }
 
-export function hasAscendingKeys<Name extends ListName>(records: Records, name: Name): boolean {
-  const rows: Row<Name>[] = records[name];
-  return rows.every((row, index) => index === 0 || compareKeys(name, rows[index - 1]!, row) < 0);
-}
-
 /** Inserts each of `newRows` in key order, replacing a row that has the same key. */
 export function putRows<Name extends ListName>(records: Records, name: Name, newRows: Row<Name>[]): Records {
   const rows: Row<Name>[] = [...records[name]];
@@ -103,6 +98,11 @@ export function removeRows<Name extends ListName>(
 
 export function getNextId(rows: { id: number }[]): number {
   return rows.reduce((maxId, row) => Math.max(maxId, row.id), 0) + 1;
+}
+
+/** Returns `preferredId` unless one of `rows` has it. */
+export function getAvailableId(rows: { id: number }[], preferredId: number): number {
+  return rows.some((row) => row.id === preferredId) ? getNextId(rows) : preferredId;
 }
 
 /** Returns the rows of `rows` that are not in `otherRows`, by identity. */

@@ -21,15 +21,13 @@ interface PassphraseFormLayoutProps {
 export function PassphraseFormLayout(props: PassphraseFormLayoutProps): ReactNode {
   const { title, progressTitle, operation, submitButton, children } = props;
   const { t } = useTranslator();
-  const cancelButton = (
-    <Button key="cancel" variant="tinted" label={t('common.cancel')} onPress={operation.cancel} />
-  );
 
+  // Cancel is not in the footer, where a double tap on `submitButton` would press it.
   return (
     <Screen
       isForm
       header={<ScreenHeader title={title} />}
-      footer={operation.progress === null ? submitButton : cancelButton}
+      footer={operation.progress === null ? submitButton : undefined}
     >
       {operation.progress === null ? (
         children
@@ -37,6 +35,7 @@ export function PassphraseFormLayout(props: PassphraseFormLayoutProps): ReactNod
         <View aria-live="polite" style={styles.progress}>
           <EmptyState icon="key" hue="blue" title={progressTitle} message={t('backup.progressHint')}>
             <ProgressBar progress={operation.progress} label={progressTitle} />
+            <Button variant="plain" label={t('common.cancel')} onPress={operation.cancel} />
           </EmptyState>
         </View>
       )}
