@@ -9,6 +9,7 @@ import { BackupRestoreScreen } from '../screens/backup/BackupRestoreScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
+import { MonthResultScreen } from '../screens/monthResult/MonthResultScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasProfile } from '../store/selectors';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactNode {
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="MonthResult" component={MonthResultScreen} />
             <Stack.Group {...sheets}>
               <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
             </Stack.Group>

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { useSaveRecords } from '../../hooks/useSaveRecords';
+import { useTranslator } from '../../hooks/useTranslator';
+import type { MonthKey } from '../../payroll/dates';
+import { closeMonth } from '../../records/monthChanges';
+
+interface MonthResultActionsProps {
+  month: MonthKey;
+  isClosed: boolean;
+  isFuture: boolean;
+  isPro: boolean;
+}
+
+export function MonthResultActions({ month, isClosed, isFuture, isPro }: MonthResultActionsProps): ReactNode {
+  const navigation = useNavigation();
+  const { t, formatMonth } = useTranslator();
+  const saveRecords = useSaveRecords();
+  const message = t('monthResult.finished', { month: formatMonth(month) });
+  return (
+    <ButtonRow>
+      {isPro && !isFuture && (
+        <Button
+          variant="tinted"
+          icon="scan"
+          label={t('monthResult.checkPayslip')}
+          onPress={() => navigation.navigate('PayslipCheck', { month })}
+        />
+      )}
+      {isClosed ? (
+        <Button icon="checkmark" label={t('monthResult.done')} onPress={() => navigation.goBack()} />
+      ) : (
+        <Button
+          icon="lock-closed"
+          label={t('monthResult.finish')}
+          isDisabled={isFuture}
+          onPress={() => saveRecords(closeMonth(month), { message })}
+        />
+      )}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '../../components/Amount';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../hooks/useTranslator';
+import type { CalculatedMonth } from '../../payroll/ledger';
+import { listPayShares, type PayShare } from '../../payroll/payShares';
+import { useTheme } from '../../theme/theme';
+import { type Hue, RADII, SPACING } from '../../theme/tokens';
+
+const SHARE_HUES: Record<PayShare['key'], Hue> = { net: 'green', sgk: 'blue', tax: 'orange', other: 'gray' };
+
+export function NetSummaryCard({ calculation }: { calculation: CalculatedMonth }): ReactNode {
+  const { t, formatPercent } = useTranslator();
+  const { colors } = useTheme();
+  const { net } = calculation.result;
+  const shares = listPayShares(calculation.result).map((share) => ({
+    ...share,
+    backgroundColor: colors[SHARE_HUES[share.key]].bright,
+  }));
+  return (
+    <Card style={styles.card}>
+      <View>
+        <View style={styles.titleRow}>
+          <Text variant="caption" color="secondary">
+            {t('payroll.takeHome')}
+          </Text>
+          {calculation.state === 'closed' ? (
+            <Badge icon="lock-closed" color="green" label={t('payroll.monthStates.closed')} />
+          ) : (
+            <Badge icon="lock-open" color="blue" label={t('payroll.monthStates.open')} />
+          )}
+        </View>
+        <Amount testID="result-net" amount={net} color={net < 0 ? 'red' : 'default'} />
+      </View>
+      <View aria-hidden style={styles.bar}>
+        {shares.map(({ key, percent, backgroundColor }) => (
+          <View key={key} style={[styles.segment, { flexGrow: percent, backgroundColor }]} />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {shares.map(({ key, percent, backgroundColor }) => (
+          <View key={key} style={styles.legendEntry}>
+            <View style={[styles.dot, { backgroundColor }]} />
+            <Text
+              variant="caption"
+              color="secondary"
+            >{`${t(`monthResult.shares.${key}`)} ${formatPercent(percent)}`}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  bar: { flexDirection: 'row', gap: 2 },
+  segment: { height: 12, minWidth: 4, borderRadius: RADII.pill },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  dot: { width: 9, height: 9, borderRadius: RADII.pill },
+});
