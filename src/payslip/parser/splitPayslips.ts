@@ -12,6 +12,8 @@ import { listPersonWords } from './personalData';
 /** A payslip has one value for each of these. */
 const UNIQUE_CONCEPTS: Concept[] = ['net', 'plainNet', 'grossTotal', 'sgkBase', 'sgkWorker', 'taxBase'];
 
+const COLUMN_MARGIN_SHARE = 0.03;
+
 /** The text of one payslip, or of the part of it that is on one page. */
 export interface PayslipText {
   pageIndexes: number[];
@@ -52,6 +54,16 @@ function splitRecords(entries: Entry[]): Entry[][] {
   const recordCount = Math.min(...repeatedKeys.map((key) => countOf(key, uniqueKeys)));
   const firstKey = keys.find((key) => countOf(key, keys) === recordCount);
   const starts = keys.flatMap((key, index) => (key === firstKey ? index : []));
+  const firstEntries = starts.map((start) => entries[start]!);
+  const [first, second] = firstEntries as [Entry, Entry];
+  if (second.x - first.x > Math.abs(second.y - first.y)) {
+    // Side by side, each payslip is as wide as the distance between their first labels.
+    const width = second.x - first.x;
+    const pageLeft = Math.min(...entries.map(({ x }) => x)) - width * COLUMN_MARGIN_SHARE;
+    const getColumnIndex = ({ x }: Entry): number =>
+      Math.min(Math.floor((x - pageLeft) / width), recordCount - 1);
+    return starts.map((_, index) => entries.filter((entry) => getColumnIndex(entry) === index));
+  }
   return starts.map((start, index) => entries.slice(index === 0 ? 0 : start, starts[index + 1]));
 }
 

@@ -50,7 +50,7 @@ function addSubject(tags: Tags, { column, group, section }: LabelContext): Tags 
   // `SGK VE VERGİ` names two subjects, but `İŞSİZLİK SİGORTASI` and `DAMGA VERGİSİ` name one.
   const isOneSubject = !(context?.has('sgk') && context.has('tax'));
   // `Ödenecek Tutar` is the net pay under any heading, and `Yıl İçi Toplam` needs no subject.
-  const isComplete = context !== column && hasAnyTag(tags, ['paid', 'cumulative']);
+  const isComplete = context === section && hasAnyTag(tags, ['paid', 'cumulative']);
   return isGenericLabel(tags) && isOneSubject && !isComplete ? joinTags(tags, subjectTags) : tags;
 }
 
@@ -79,7 +79,7 @@ function classifyInSection(classification: Classification, tags: Tags, section: 
 
 /** Returns the concept of an amount from its row label and the text around it. */
 export function classifyInContext(labelTags: Tags, context: LabelContext): Classification {
-  const { column = new Set<Tag>(), section } = context;
+  const { column = new Set<Tag>(), group, section } = context;
   let tags = addSubject(labelTags, context);
   if (hasAnyTag(tags, SUBJECT_TAGS)) {
     const isOwnRole = (tag: Tag): boolean => tag === 'employer' && tags.has('worker');
@@ -96,6 +96,6 @@ export function classifyInContext(labelTags: Tags, context: LabelContext): Class
     return { concept: 'ignored' };
   }
   // A table with one column for earnings and one for deductions.
-  const enclosingTags = hasAnyTag(column, ['earning', 'deduction']) ? column : section;
+  const enclosingTags = hasAnyTag(column, ['earning', 'deduction']) ? column : (group ?? section);
   return enclosingTags ? classifyInSection(classification, tags, enclosingTags) : classification;
 }

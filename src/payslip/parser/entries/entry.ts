@@ -6,7 +6,8 @@ export interface Entry extends Classification {
   amount: Kurus;
   /** Empty when no label was found. */
   label: string;
-  /** The y coordinate on its straightened page. */
+  /** The left edge of the label, and the level of the amount, on the straightened page. */
+  x: number;
   y: number;
   isOcr: boolean;
   /** True when the user's remembered mapping gave the concept. */

@@ -6,7 +6,7 @@ import { measureOverlap } from '../layout/rows';
 import type { Run } from './runs';
 
 /** In text heights: how far a merged cell may be from its labels, and the labels from each other. */
-const MAX_MERGED_CELL_GAP = 8;
+const MAX_MERGED_CELL_GAP = 16;
 const MAX_LABEL_DISTANCE = 3.5;
 const MAX_SECTION_ROW_COUNT = 40;
 
@@ -59,11 +59,16 @@ function findGroupTop(first: TextCell, labels: TextCell[]): number {
 }
 
 /** Returns the tags of the merged cell, such as `SİGORTA`, to the left of `label`. */
-export function findMergedCellTags(label: TextCell, runs: Run[]): Tags | undefined {
+export function findMergedCellTags(label: TextCell, runs: Run[], row: Run[]): Tags | undefined {
   const mergedCells = runs.flatMap(({ label: cell, numbers }) => {
     const gap = label.left - (cell?.right ?? Infinity);
     const isBeside = gap > 0 && gap < MAX_MERGED_CELL_GAP * label.height;
-    return cell && isBeside && numbers.length === 0 && hasAnyTag(cell.tags, SUBJECT_TAGS) ? cell : [];
+    if (!cell || !isBeside || numbers.length > 0 || !hasAnyTag(cell.tags, SECTION_TAGS)) {
+      return [];
+    }
+    // The heading of another table has that table's amounts below it, or between itself and the label.
+    const space = { left: cell.left, right: label.left - label.height };
+    return row.some((run) => run.numbers.length > 0 && measureOverlap(run, space) > 0) ? [] : cell;
   });
   const [first] = mergedCells;
   if (!first) {

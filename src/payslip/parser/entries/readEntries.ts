@@ -20,9 +20,12 @@ function resemblesQuantity(amount: number): boolean {
   return amount > 0 && amount <= MAX_QUANTITY && amount % QUANTITY_STEP === 0;
 }
 
-function createEntry({ amount, y }: AmountCell, label: TextCell | undefined, tags = label?.tags): PageEntry {
-  const { concept, isTentative } = classifyTags(tags ?? new Set());
-  return { amount, y, label: label?.text ?? '', concept, isTentative };
+function createEntry(
+  { amount, left, y }: Pick<AmountCell, 'amount' | 'left' | 'y'>,
+  label?: TextCell,
+): PageEntry {
+  const { concept, isTentative } = classifyTags(label?.tags ?? new Set());
+  return { amount, x: label?.left ?? left, y, label: label?.text ?? '', concept, isTentative };
 }
 
 /** Returns the run's amounts with their column headers, without the days, hours, rates and unit prices. */
@@ -39,13 +42,25 @@ function listAmounts(run: Run, rows: Cell[][]): { cell: AmountCell; column?: Tag
     });
 }
 
+/** A spreadsheet may print `7497` or `535,5`. Such a number counts only when arithmetic confirms it. */
+function readUnformattedAmount({ numbers }: Run, label: TextCell): PageEntry[] {
+  const cell = numbers.at(-1);
+  if (!cell || !/^[1-9]\d{2,6}([.,]\d)?$/.test(cell.text)) {
+    return [];
+  }
+  const entry = createEntry({ ...cell, amount: toKurus(Number(cell.text.replace(',', '.'))) }, label);
+  const isMoney = entry.concept !== 'unknown' && !hasAnyTag(label.tags, ['quantity', 'unknownWord']);
+  return isMoney ? [{ ...entry, isTentative: true }] : [];
+}
+
 function readRun(run: Run, label: TextCell, rows: Cell[][], runRows: Run[][]): PageEntry[] {
   const amounts = listAmounts(run, rows);
   if (amounts.length === 0) {
-    return [];
+    return readUnformattedAmount(run, label);
   }
   const section = findSectionTags(run, runRows);
-  const group = isGenericLabel(label.tags) ? findMergedCellTags(label, runRows.flat()) : undefined;
+  const needsGroup = isGenericLabel(label.tags) || hasOnlyTags(label.tags, ['total', 'amount']);
+  const group = needsGroup ? findMergedCellTags(label, runRows.flat(), runRows[run.rowIndex]!) : undefined;
   const entries = amounts.map(({ cell, column }): PageEntry => {
     const { concept, isTentative } = classifyInContext(label.tags, { column, group, section });
     return { ...createEntry(cell, label), concept, isTentative };

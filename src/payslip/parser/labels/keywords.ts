@@ -32,9 +32,9 @@ export const KEYWORDS = {
   total: 'toplam*, top, topl, tpl, tüm, yekün*, total*',
   gross: 'brüt*, gross',
   net: 'net, n öden*',
-  paid: 'ödenen*, ödenecek*, n öden*, ele geçe*, net istihkak*, net ödeme*, bankaya*, yatan, yatırıl*, yatacak*, net pay*, take home, paid',
+  paid: 'ödenen*, ödenecek*, n öden*, ele geçe*, eline geç*, net istihkak*, net ödeme*, bankaya*, yatan, yatırıl*, yatacak*, net pay*, take home, paid',
   earning: 'kazanç*, kaz, ödeme*, hakediş*, istihkak*, tahakkuk*, ekgelir*, earning*, payments',
-  deduction: 'kesinti*, kes, kesint*, deduction*',
+  deduction: 'kesinti*, gider*, kes, kesint*, deduction*',
   legal: 'yasal*, kanuni*, statutory, legal',
   other: 'özel, öz, diğer*, diğ, çeşitli*, sair, muhtelif*, ek, ekgelir*, yan, sosyal, other*',
 
@@ -46,7 +46,7 @@ export const KEYWORDS = {
     'hafta tat*, hafta sonu*, h tatil*, h sonu, ht, genel tat*, g tatil*, resmi tat*, r tatil*, rt, tatil*, bayram*, ubgt, pazar, ücretli izin*, ücretli rapor*, yıllık izin*, yıllık ücretli izin*, senelik izin*, izin*, mazeret*, annual leave',
   work: 'çalışma*, çal, çalış',
   shift: 'mesai*, mes',
-  overtime: 'fazla*, faz, fzl, fm, f mes*, f çalışma*, overtime',
+  overtime: 'fazla*, zamlı, faz, fzl, fm, f mes*, f çalışma*, overtime',
   extra:
     'ikramiye*, yemek*, yol, ulaşım*, yardım*, yard, harçlı*, yakacak*, çocuk*, aile*, tazminat*, zam, zammı, bonus*, komisyon*, ödül*, ödeneği, erzak*, giyim*, ayni, huzur*, performans*, meal, transport*',
   premium: 'prim, primi, primler*, prm, premium*',

@@ -4,7 +4,7 @@ import { MAX_AMOUNT, type Kurus } from '../../../payroll/money';
 const MAX_PRINTED_AMOUNT = 12 * MAX_AMOUNT;
 
 /** A sign, a currency, or the letter for a gross (B, G) or net (N) amount. OCR turns `₺` into any symbol. */
-const PREFIX_PATTERN = /^(?:TRY|TL|[^\p{L}\d.,%])+/u;
+const PREFIX_PATTERN = /^(?:TRY|TL|[^\p{L}\d.,%‰])+/u;
 const SUFFIX_PATTERN = /(?:TR[LY]|TL|[GNBtbEk£]|[^\p{L}\d%])+$/u;
 const DECIMAL_PATTERN = /^(\d{1,3}(?:[.,' ]\d{3})+|\d*)[.,](\d\d)$/;
 const WHOLE_LIRA_PATTERN = /^[1-9]\d{0,2}(?:[. ]\d{3})+$|^[1-9]\d{0,2}(?:,\d{3})+$/;

@@ -4,9 +4,10 @@ import { createTextCell, groupIntoCells, isTextCell, type Cell, type TextCell } 
 import { groupIntoRows, measureOverlap, type Span } from './rows';
 import { findMedian } from './statistics';
 
-/** In text heights: the largest distance between two labels of a column, and between two lines of a label. */
+/** In text heights: the distance between two labels of a column, two lines of a label, and single-spaced lines. */
 const MAX_ROW_DISTANCE = 3.2;
-const MAX_LINE_DISTANCE = 1.55;
+const MAX_LINE_DISTANCE = 1.7;
+const SINGLE_LINE_DISTANCE = 1.35;
 /** The lines of a label are closer than this share of the distance between table rows. */
 const MAX_PITCH_SHARE = 0.86;
 const MAX_LINE_COUNT = 4;
@@ -39,20 +40,31 @@ function groupIntoColumns(lines: Line[], textHeight: number): Line[][] {
   return columns;
 }
 
-/** Two neighbours that both have a number are in different rows; without such a pair, the widest gap is. */
-function measureRowPitch(column: Line[]): number {
+/**
+ * Returns the distance below which two lines of `column` belong to one label. Cell padding makes the distance
+ * between rows clearly larger than that between lines, and two lines that both have a number are two rows.
+ */
+function findWrapDistance(column: Line[], textHeight: number): number {
   const gaps = column.slice(1).map((line, index) => ({
     distance: line.cell.y - column[index]!.cell.y,
     isBetweenRows: line.hasNumber && column[index]!.hasNumber,
   }));
-  const rowGaps = gaps.filter((gap) => gap.isBetweenRows).map((gap) => gap.distance);
-  return rowGaps.length > 0 ? Math.min(...rowGaps) : Math.max(0, ...gaps.map((gap) => gap.distance));
+  const distances = gaps.map((gap) => gap.distance).sort((a, b) => a - b);
+  const firstStep = distances.find(
+    (distance, index) => distance * MAX_PITCH_SHARE > (distances[index - 1] ?? Infinity),
+  );
+  const rowDistances = gaps.filter((gap) => gap.isBetweenRows).map((gap) => gap.distance);
+  return Math.min(
+    Math.max(MAX_PITCH_SHARE * (firstStep ?? 0), SINGLE_LINE_DISTANCE * textHeight),
+    MAX_PITCH_SHARE * Math.min(...rowDistances),
+    MAX_LINE_DISTANCE * textHeight,
+  );
 }
 
 /** Splits a column into labels of one or more lines, each with at most one line that has a number. */
 function groupIntoLabels(column: Line[], textHeight: number): Line[][] {
-  const maxDistance = MAX_LINE_DISTANCE * textHeight;
-  const maxTightDistance = Math.min(maxDistance, MAX_PITCH_SHARE * measureRowPitch(column));
+  const wrapDistance = findWrapDistance(column, textHeight);
+  const maxDistance = SINGLE_LINE_DISTANCE * textHeight;
   const labels: Line[][] = [];
   for (const line of column) {
     const label = labels.at(-1) ?? [];
@@ -61,7 +73,7 @@ function groupIntoLabels(column: Line[], textHeight: number): Line[][] {
     const isContinuation =
       hasNumber && distance < maxDistance && hasOnlyTags(line.cell.tags, CONTINUATION_TAGS);
     const hasRoom = label.length < MAX_LINE_COUNT && !(hasNumber && line.hasNumber);
-    if (hasRoom && (distance < maxTightDistance || isContinuation)) {
+    if (hasRoom && (distance < wrapDistance || isContinuation)) {
       label.push(line);
     } else {
       labels.push([line]);

@@ -3,11 +3,12 @@ import { groupIntoRows, type Span } from './rows';
 import { straightenPage } from './straightenPage';
 
 /** Bounds the time spent on a page that is no payslip; a dense payslip has about 600 words. */
-const MAX_WORD_COUNT = 4000;
+const MAX_WORD_COUNT = 3000;
 const MAX_WORD_LENGTH = 60;
 /** In character widths. A PDF splits a word where its font changes, without a gap. */
 const MAX_FRAGMENT_GAP = 0.2;
 const MAX_SPACE_GAP = 1.45;
+const FULL_STOP_MARGIN = 0.4;
 
 /** A word ends at a space, a colon, a cell border or a run of leader dots. */
 const WORD_PATTERN = /(?:[^\s:|_.=]|\.(?!\.))+:?|\.{2,}/g;
@@ -34,7 +35,8 @@ function measureGap(first: Span, second: Span): number {
 }
 
 export function isWithinOneSpace(first: Span, second: Span): boolean {
-  return measureGap(first, second) <= MAX_SPACE_GAP;
+  // The ink of a full stop ends well before its character cell does.
+  return measureGap(first, second) <= MAX_SPACE_GAP + (/\D\.$/.test(first.text) ? FULL_STOP_MARGIN : 0);
 }
 
 export function joinSpans(first: Span, second: Span, separator: string): Span {

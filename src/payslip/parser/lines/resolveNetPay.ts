@@ -99,15 +99,17 @@ function findBalance(
 ): NetPay | undefined {
   const { contributions, incomeTaxOptions, stampDutyOptions } = evidence;
   const guesses = listGuesses(listAmounts(entries, 'plainTotal', 'unknown'));
-  const addGuesses = (readings: Reading[], more: Reading[] = []): Reading[] =>
-    readings.some((reading) => !reading.isAmbiguous) ? readings : [...readings, ...guesses, ...more];
+  const addGuesses = (readings: Reading[]): Reading[] =>
+    readings.some((reading) => !reading.isAmbiguous) ? readings : [...readings, ...guesses];
+  // A base repeats the gross total, which helps when the total is missing or misread.
+  const isGrossDoubtful = entries.some((entry) => entry.isOcr) || grosses.every((gross) => gross.isAmbiguous);
+  const bases = listGuesses(isGrossDoubtful ? listAmounts(entries, 'stampBase', 'sgkBase') : []);
+  // Amounts are read without their sign, and deductions can exceed the pay.
+  const netOptions = [...addGuesses(nets), ...nets.map((net) => ({ ...net, amount: -net.amount }))];
   // Some payslips list the absence cut among the deductions, after a gross total that still includes it.
   const absenceCut = sumParts(entries, 'absenceCut')?.amount ?? 0;
   const grossesAfterCut = listGuesses(absenceCut > 0 ? grosses.map(({ amount }) => amount - absenceCut) : []);
-  const grossOptions = [
-    ...addGuesses(grosses, listGuesses(listAmounts(entries, 'stampBase', 'sgkBase'))),
-    ...grossesAfterCut,
-  ];
+  const grossOptions = [...addGuesses(grosses), ...bases, ...grossesAfterCut];
 
   const isComplete = contributions.sgkWorker && incomeTaxOptions.length > 0 && stampDutyOptions.length > 0;
   const statutoryAmounts = [
@@ -123,7 +125,7 @@ function findBalance(
 
   const balances = listWithholdings(evidence).flatMap((withholding) =>
     grossOptions.flatMap((grossTotal) =>
-      addGuesses(nets).flatMap((net) => {
+      netOptions.flatMap((net) => {
         const gap = grossTotal.amount - withholding.total - net.amount;
         const explanation = explanations.get(gap) ?? explanations.get(gap - 1) ?? explanations.get(gap + 1);
         const isGuessed = !grosses.includes(grossTotal) || !nets.includes(net);
