@@ -10,6 +10,7 @@ import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { MonthResultScreen } from '../screens/monthResult/MonthResultScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasProfile } from '../store/selectors';
@@ -43,7 +44,9 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
             </Stack.Group>
           </>
-        ) : null}
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />

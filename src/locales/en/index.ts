@@ -6,6 +6,7 @@ import { exportMessages } from './export';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
 import { monthResult } from './monthResult';
+import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
 
@@ -18,6 +19,8 @@ export const en: typeof tr = {
   legal,
   month,
   monthResult,
+  onboarding,
   payroll,
   pro,
+  profile,
 };

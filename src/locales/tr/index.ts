@@ -5,6 +5,7 @@ import { exportMessages } from './export';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
 import { monthResult } from './monthResult';
+import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
 
@@ -17,6 +18,8 @@ export const tr = {
   legal,
   month,
   monthResult,
+  onboarding,
   payroll,
   pro,
+  profile,
 };

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { createOvertimeSchema, type OvertimeValues } from '../../forms/profileSchemas';
+import { useTranslator } from '../../hooks/useTranslator';
+import type { Ledger } from '../../payroll/ledger';
+import { MULTIPLIER_KEYS } from '../../payroll/profile';
+import { calculateOvertimeEffect, calculateSampleMonth, deriveLedger } from '../../payroll/sampleMonth';
+import { OVERTIME_TYPES, type OvertimeType } from '../../payroll/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectCurrentMonth } from '../../store/selectors';
+import { Card } from '../Card';
+import { FormTextField } from '../FormFields';
+import { Text } from '../Text';
+
+/** The multipliers and the standard hours, with what one hour of each type pays this month. */
+export function OvertimeFields({ ledger }: { ledger: Ledger }): ReactNode {
+  const translator = useTranslator();
+  const { t, formatMoney } = translator;
+  const month = useAppSelector(selectCurrentMonth);
+  const { control } = useFormContext<OvertimeValues>();
+  const settings = createOvertimeSchema(translator).safeParse(useWatch({ control })).data;
+  const sample = settings && calculateSampleMonth(deriveLedger(ledger, settings), month);
+
+  function renderMultiplier(type: OvertimeType): ReactNode {
+    const isUnused = type === 'holiday' && ledger.records.profile.holidayPayMode === 'dailyWage';
+    const effect = isUnused ? undefined : sample && calculateOvertimeEffect(sample, type, 1);
+    const hint = effect
+      ? t('profile.hourlyNet', { amount: formatMoney(effect.net) })
+      : t(`profile.multiplierHints.${type}`);
+    return (
+      <FormTextField
+        key={type}
+        control={control}
+        name={MULTIPLIER_KEYS[type]}
+        label={t(`profile.multipliers.${type}`)}
+        hint={isUnused ? t('profile.unusedMultiplier') : hint}
+        format="decimal"
+        prefix="×"
+        trailing={
+          effect && (
+            <Text weight="semibold" color="orange" maxScale={1.2} isNumeric>
+              {t('profile.hourlyGross', { amount: formatMoney(effect.gross) })}
+            </Text>
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <Card>{OVERTIME_TYPES.map(renderMultiplier)}</Card>
+      <Card>
+        <FormTextField
+          control={control}
+          name="standardHours"
+          label={t('profile.standardHours')}
+          hint={t('profile.standardHoursHint')}
+          format="integer"
+          suffix={t('profile.hoursUnit')}
+        />
+      </Card>
+    </>
+  );
+}
