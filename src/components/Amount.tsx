@@ -15,12 +15,14 @@ interface AmountProps {
   color?: TextColor;
   /** Uses the smaller size, for an amount that shares its row. */
   isCompact?: boolean;
+  /** Prefixes a positive amount with a plus sign. */
+  showPlus?: boolean;
   testID?: string;
 }
 
 /** A headline amount with smaller kuruş digits. */
-export function Amount({ amount, color, isCompact = false, testID }: AmountProps): ReactNode {
-  const text = useTranslator().formatMoney(amount);
+export function Amount({ amount, color, isCompact = false, showPlus, testID }: AmountProps): ReactNode {
+  const text = useTranslator().formatMoney(amount, { showPlus });
   const isLong = text.length > MAX_FULL_SIZE_LENGTH;
   const isSmall = isCompact || isLong;
   const maxScale = isLong ? 1 : 1.15;

@@ -7,7 +7,10 @@ import { BackupConfirmationScreen } from '../screens/backup/BackupConfirmationSc
 import { BackupExportScreen } from '../screens/backup/BackupExportScreen';
 import { BackupRestoreScreen } from '../screens/backup/BackupRestoreScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { DateRangeScreen } from '../screens/dateRange/DateRangeScreen';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
+import { ItemFormScreen } from '../screens/items/ItemFormScreen';
+import { ItemsScreen } from '../screens/items/ItemsScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { MonthResultScreen } from '../screens/monthResult/MonthResultScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -39,6 +42,9 @@ export function RootNavigator(): ReactNode {
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Items" component={ItemsScreen} />
+            <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+            <Stack.Screen name="DateRange" component={DateRangeScreen} />
             <Stack.Screen name="MonthResult" component={MonthResultScreen} />
             <Stack.Group {...sheets}>
               <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />

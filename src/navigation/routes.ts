@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Backup } from '../backup/payload';
 import type { DateKey, MonthKey } from '../payroll/dates';
+import type { ItemKey } from '../payroll/items';
+import type { ItemKind } from '../payroll/types';
 
 export type TabParamList = {
   Month: undefined;
@@ -17,6 +19,7 @@ export type RootStackParamList = {
   DayEntry: { date: DateKey };
   DateRange: { firstDate: DateKey; status?: 'leave' | 'sick' | 'missing' };
   Items: { month: MonthKey };
+  ItemForm: { month: MonthKey; kind: ItemKind; editedItem?: ItemKey };
   MonthResult: { month: MonthKey };
   Forecast: undefined;
   Severance: undefined;

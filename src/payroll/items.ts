@@ -11,12 +11,30 @@ import type {
 
 type ItemRecords = Pick<PayrollRecords, 'items' | 'recurringItems' | 'recurringItemOverrides'>;
 
+/** One-off and recurring items are numbered separately, so an id alone does not identify an item. */
+export type ItemKey = Pick<ExpandedItem, 'source' | 'id'>;
+
 /** An item's fields as they apply in one month, after any override. */
-export interface ItemOccurrence {
-  source: ExpandedItem['source'];
-  id: number;
+export interface ItemOccurrence extends ItemKey {
   fields: ItemFields;
+  isOverridden: boolean;
   isSkipped: boolean;
+}
+
+export function isSameItem(first: ItemKey, second: ItemKey): boolean {
+  return first.source === second.source && first.id === second.id;
+}
+
+/** Returns the item fields of `row`, without its keys and months. */
+export function pickItemFields(row: ItemFields): ItemFields {
+  const { kind, category, label, amount, amountType, taxable, isDailyRate, hasMealExemption, dayCount } = row;
+  return { kind, category, label, amount, amountType, taxable, isDailyRate, hasMealExemption, dayCount };
+}
+
+export function hasSameFields(first: ItemFields, second: ItemFields): boolean {
+  return Object.entries(pickItemFields(first)).every(
+    ([name, value]) => second[name as keyof ItemFields] === value,
+  );
 }
 
 export function isBonusCategory(category: ItemCategory): boolean {
@@ -39,18 +57,25 @@ export function listItemOccurrences(records: ItemRecords, month: MonthKey): Item
         source: 'recurring',
         id: item.id,
         fields: override ?? item,
+        isOverridden: override !== undefined,
         isSkipped: override?.isSkipped ?? false,
       };
     });
   const oneOffOccurrences = records.items
     .filter((item) => item.month === month)
-    .map((item): ItemOccurrence => ({ source: 'oneOff', id: item.id, fields: item, isSkipped: false }));
+    .map((item): ItemOccurrence => ({
+      source: 'oneOff',
+      id: item.id,
+      fields: item,
+      isOverridden: false,
+      isSkipped: false,
+    }));
   return [...recurringOccurrences, ...oneOffOccurrences];
 }
 
 /** `countWorkedDays` is called only for an item whose day count follows the calendar. */
 export function expandItem(
-  { source, id, fields }: ItemOccurrence,
+  { source, id, fields }: Pick<ItemOccurrence, 'source' | 'id' | 'fields'>,
   countWorkedDays: () => number,
 ): ExpandedItem {
   const { kind, category, label, amount, amountType, taxable, isDailyRate, hasMealExemption } = fields;

@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { chart } from './chart';
 import { common } from './common';
 import { exportMessages } from './export';
+import { dateRange, items } from './items';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
 import { monthResult } from './monthResult';
@@ -14,8 +15,10 @@ export const en: typeof tr = {
   backup,
   chart,
   common,
+  dateRange,
   dayEntry,
   export: exportMessages,
+  items,
   legal,
   month,
   monthResult,

@@ -2,6 +2,11 @@ import type { payroll as turkishPayroll } from '../tr/payroll';
 
 export const payroll: typeof turkishPayroll = {
   takeHome: 'Take-home pay',
+  netEffects: {
+    gain: 'Adds to take-home',
+    loss: 'Comes off take-home',
+    noEffect: 'Take-home pay stays the same',
+  },
   amountTypes: { gross: 'Gross', net: 'Net' },
   monthStates: { open: 'Open', closed: 'Closed', estimated: 'Estimated' },
   dayStatus: 'Day status',

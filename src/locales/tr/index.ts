@@ -2,6 +2,7 @@ import { backup } from './backup';
 import { chart } from './chart';
 import { common } from './common';
 import { exportMessages } from './export';
+import { dateRange, items } from './items';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
 import { monthResult } from './monthResult';
@@ -13,8 +14,10 @@ export const tr = {
   backup,
   chart,
   common,
+  dateRange,
   dayEntry,
   export: exportMessages,
+  items,
   legal,
   month,
   monthResult,

@@ -1,5 +1,10 @@
 export const payroll = {
   takeHome: 'Ele geçen',
+  netEffects: {
+    gain: 'Eline geçecek',
+    loss: 'Eline geçenden düşecek',
+    noEffect: 'Eline geçen değişmez',
+  },
   amountTypes: { gross: 'Brüt', net: 'Net' },
   monthStates: { open: 'Açık', closed: 'Kapalı', estimated: 'Tahmini' },
   dayStatus: 'Günün durumu',

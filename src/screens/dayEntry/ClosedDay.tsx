@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { ReopenMonthButton } from '../../components/ReopenMonthButton';
 import { Sheet, type SheetTitles } from '../../components/Sheet';
-import { useSaveRecords } from '../../hooks/useSaveRecords';
 import { useTranslator } from '../../hooks/useTranslator';
 import { describeRefusal } from '../../locales/describeRefusal';
 import type { MonthKey } from '../../payroll/dates';
 import type { DayEntry } from '../../payroll/types';
-import { reopenMonth } from '../../records/monthChanges';
 import { DAY_STATUS_APPEARANCES, OVERTIME_APPEARANCE } from '../../theme/payrollAppearance';
 
 interface ClosedDayProps {
@@ -23,7 +21,6 @@ interface ClosedDayProps {
 export function ClosedDay({ month, titles, entry }: ClosedDayProps): ReactNode {
   const translator = useTranslator();
   const { t, formatHours } = translator;
-  const saveRecords = useSaveRecords();
   const [saveError, setSaveError] = useState<string>();
   return (
     <Sheet {...titles}>
@@ -48,12 +45,7 @@ export function ClosedDay({ month, titles, entry }: ClosedDayProps): ReactNode {
       </ListCard>
       <Notice hue="indigo" icon="lock-closed" message={describeRefusal(translator, 'monthClosed', month)} />
       {saveError !== undefined && <Notice hue="red" message={saveError} />}
-      <Button
-        variant="tinted"
-        icon="lock-open"
-        label={t('dayEntry.reopen')}
-        onPress={() => saveRecords(reopenMonth(month), { onError: setSaveError })}
-      />
+      <ReopenMonthButton month={month} onError={setSaveError} />
     </Sheet>
   );
 }

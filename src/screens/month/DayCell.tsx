@@ -12,6 +12,7 @@ import type { DayMark } from './dayMarks';
 
 interface DayCellSettings {
   openDay: (date: DateKey) => void;
+  openRange: (firstDate: DateKey) => void;
   /** The longest hours text that fits a cell with its unit. */
   maxHoursTextLength: number;
 }
@@ -20,7 +21,7 @@ export const DayCellContext = createContext<DayCellSettings | null>(null);
 
 export function DayCell({ mark }: { mark: DayMark }): ReactNode {
   const { date, dayOfMonth, accessibilityLabel, isToday, isMuted, hasNote, hue, icon, hours } = mark;
-  const { openDay, maxHoursTextLength } = use(DayCellContext)!;
+  const { openDay, openRange, maxHoursTextLength } = use(DayCellContext)!;
   const { formatHoursShort, formatNumber } = useTranslator();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -34,6 +35,7 @@ export function DayCell({ mark }: { mark: DayMark }): ReactNode {
     <Touchable
       aria-label={accessibilityLabel}
       onPress={() => openDay(date)}
+      onLongPress={() => openRange(date)}
       hitSlop={2}
       style={[styles.cell, hue && { backgroundColor: colors[hue].tint }]}
     >

@@ -5,6 +5,7 @@ import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useHaptics } from '../../hooks/useHaptics';
 import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
 import { createDateKey, type DateKey, type MonthKey } from '../../payroll/dates';
@@ -42,6 +43,7 @@ const CalendarDay: CalendarProps['dayComponent'] = ({ marking }) => <DayCell mar
 
 export function MonthCalendar({ month, today }: { month: MonthKey; today: DateKey }): ReactNode {
   const navigation = useNavigation();
+  const playHaptic = useHaptics();
   const ledger = useLedger();
   const translator = useTranslator();
   const { fontScale } = useTheme();
@@ -54,9 +56,13 @@ export function MonthCalendar({ month, today }: { month: MonthKey; today: DateKe
   const cellSettings = useMemo(
     () => ({
       openDay: (date: DateKey) => navigation.navigate('DayEntry', { date }),
+      openRange(firstDate: DateKey) {
+        playHaptic('selection');
+        navigation.navigate('DateRange', { firstDate });
+      },
       maxHoursTextLength: hasWideCells ? 7 : 5,
     }),
-    [navigation, hasWideCells],
+    [navigation, playHaptic, hasWideCells],
   );
 
   return (

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { NetEffectRow } from '../../components/NetEffectRow';
+import { Notice } from '../../components/Notice';
+import { useLedger } from '../../hooks/useLedger';
+import { useTranslator } from '../../hooks/useTranslator';
+import { calculateRangeEffect } from '../../payroll/netEffect';
+import type { DayRange, DayRangePlan } from '../../records/dayRangeChanges';
+import { DAY_STATUS_APPEARANCES } from '../../theme/payrollAppearance';
+
+export function RangeSummary({
+  status,
+  plan,
+}: {
+  status: DayRange['status'];
+  plan: DayRangePlan;
+}): ReactNode {
+  const ledger = useLedger();
+  const { t } = useTranslator();
+  const { entries, skippedDates, replacedEntries } = plan;
+  if (entries.length === 0) {
+    return <Notice message={t('dateRange.onlyDaysOff')} />;
+  }
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          {...DAY_STATUS_APPEARANCES[status]}
+          title={t('dateRange.marked', { count: entries.length })}
+        />
+        {skippedDates.length > 0 && (
+          <ListRow
+            icon="flag"
+            hue="indigo"
+            title={t('dateRange.skipped', { count: skippedDates.length })}
+            subtitle={t('dateRange.skippedHint')}
+          />
+        )}
+        {replacedEntries.length > 0 && (
+          <ListRow
+            icon="swap-horizontal"
+            hue="orange"
+            title={t('dateRange.replaced', { count: replacedEntries.length })}
+            subtitle={t('dateRange.replacedHint')}
+          />
+        )}
+      </ListCard>
+      <NetEffectRow testID="range-effect" effect={calculateRangeEffect(ledger, entries)} />
+    </>
+  );
+}
