@@ -4,6 +4,9 @@ import initialSchema from './migrations/0000_initial_schema.sql';
 /** The schema version, stored in `user_version`, is the number of migrations applied. */
 export const MIGRATIONS = [initialSchema];
 
+/** drizzle-kit writes this comment between statements. */
+const STATEMENT_SEPARATOR = '--> statement-breakpoint';
+
 /** Runs `work` in a transaction, which is rolled back if `work` or the commit fails. */
 export async function runTransaction(connection: SqlConnection, work: () => Promise<void>): Promise<void> {
   await connection.execute('BEGIN IMMEDIATE');
@@ -25,8 +28,10 @@ export async function migrateDatabase(connection: SqlConnection): Promise<void> 
   }
   if (version < MIGRATIONS.length) {
     await runTransaction(connection, async () => {
-      for (const migration of MIGRATIONS.slice(version)) {
-        await connection.execute(migration);
+      for (const statement of MIGRATIONS.slice(version).flatMap((script) =>
+        script.split(STATEMENT_SEPARATOR),
+      )) {
+        await connection.execute(statement);
       }
       await connection.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
     });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { AdSlot } from '../../components/AdSlot';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -112,6 +113,7 @@ export function MonthScreen(): ReactNode {
           )}
         </View>
       </GestureDetector>
+      <AdSlot />
     </Screen>
   );
 }
