@@ -54,7 +54,7 @@ export function summarizeAttendance(
   };
 }
 
-function countUnpaidDays({ attendance, rules }: MonthInput): number {
+export function countUnpaidDays({ attendance, rules }: MonthInput): number {
   switch (rules.sickPayMode) {
     case 'unpaid':
       return attendance.missingDayCount + attendance.sickDayCount;
@@ -91,7 +91,7 @@ export function isStatutoryDayOff(profile: Profile, tables: TaxTables, date: Dat
   return getWeekday(date) === profile.weeklyRestDay || findHoliday(tables, date)?.half === false;
 }
 
-function isScheduledWorkDay(profile: Profile, tables: TaxTables, date: DateKey): boolean {
+export function isScheduledWorkDay(profile: Profile, tables: TaxTables, date: DateKey): boolean {
   const precedesRestDay = (getWeekday(date) + 1) % 7 === profile.weeklyRestDay;
   return !isStatutoryDayOff(profile, tables, date) && !(profile.weeklyWorkDayCount === 5 && precedesRestDay);
 }

@@ -94,3 +94,8 @@ export function listDatesInMonth(month: MonthKey): DateKey[] {
 export function listMonthsInYear(year: number): MonthKey[] {
   return Array.from({ length: 12 }, (_, index) => createMonthKey(year, index + 1));
 }
+
+/** Returns the date on which a view of `year` reports: `today` in the current year, otherwise 31 December. */
+export function getDateInYear(year: number, today: DateKey): DateKey {
+  return year === getYear(today) ? today : getLastDate(createMonthKey(year, 12));
+}
