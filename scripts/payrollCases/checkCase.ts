@@ -1,6 +1,7 @@
 import { Ledger } from '../../src/payroll/ledger';
 import { toKurus, toLira } from '../../src/payroll/money';
 import { BUNDLED_TAX_TABLES } from '../../src/payroll/taxTables';
+import { calculateTermination, findEndDateError } from '../../src/payroll/termination';
 import { createCaseRecords, type PayrollCase } from './caseFile';
 
 /** Lines whose key ends in `Count` are plain numbers; the others are kuruş in `actual` and lira in `expected`. */
@@ -21,10 +22,45 @@ function compareLines(
   });
 }
 
+function calculateTerminationLines(
+  ledger: Ledger,
+  termination: NonNullable<PayrollCase['termination']>,
+): Record<string, number> {
+  const { endDate, grossSalary, regularExtrasAmount = 0, severanceCeiling = null } = termination;
+  const { service, severance, notice } = calculateTermination(ledger, {
+    endDate,
+    grossSalary: toKurus(grossSalary),
+    regularExtrasAmount: toKurus(regularExtrasAmount),
+    enteredCeiling: severanceCeiling === null ? null : toKurus(severanceCeiling),
+  });
+  return {
+    serviceDayCount: service.totalDayCount,
+    severanceGross: severance.gross,
+    severanceStampDuty: severance.stampDuty,
+    severanceNet: severance.net,
+    noticeWeekCount: notice.weekCount,
+    noticeGross: notice.gross,
+    noticeIncomeTax: notice.incomeTax,
+    noticeStampDuty: notice.stampDuty,
+    noticeNet: notice.net,
+  };
+}
+
 /** Returns one message per line that misses its expected value. */
 export function checkCase(payrollCase: PayrollCase): string[] {
-  const { expected, tolerance = 0 } = payrollCase;
+  const { expected, termination, expectedTermination, tolerance = 0 } = payrollCase;
   const ledger = new Ledger(createCaseRecords(payrollCase), BUNDLED_TAX_TABLES);
+  if (termination !== undefined && expectedTermination !== undefined) {
+    const error = findEndDateError(ledger, termination.endDate);
+    return error === undefined
+      ? compareLines(
+          'termination',
+          expectedTermination,
+          calculateTerminationLines(ledger, termination),
+          tolerance,
+        )
+      : [`termination endDate ${termination.endDate} is refused: ${error}`];
+  }
   if (expected === undefined) {
     return ['the case has no expected values'];
   }

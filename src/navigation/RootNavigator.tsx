@@ -9,12 +9,14 @@ import { BackupRestoreScreen } from '../screens/backup/BackupRestoreScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DateRangeScreen } from '../screens/dateRange/DateRangeScreen';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
+import { ForecastScreen } from '../screens/forecast/ForecastScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { MonthResultScreen } from '../screens/monthResult/MonthResultScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { SeveranceScreen } from '../screens/severance/SeveranceScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasProfile } from '../store/selectors';
 import { useTheme } from '../theme/theme';
@@ -46,6 +48,8 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="ItemForm" component={ItemFormScreen} />
             <Stack.Screen name="DateRange" component={DateRangeScreen} />
             <Stack.Screen name="MonthResult" component={MonthResultScreen} />
+            <Stack.Screen name="Forecast" component={ForecastScreen} />
+            <Stack.Screen name="Severance" component={SeveranceScreen} />
             <Stack.Group {...sheets}>
               <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
             </Stack.Group>

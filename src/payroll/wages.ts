@@ -9,7 +9,7 @@ import { type Kurus, multiplyDivide, sumBy, toHundredths } from './money';
 import { MULTIPLIER_KEYS } from './profile';
 import type { DayCounts, HolidayShift, MonthInput, OvertimeType, WageLines, WorkplaceRules } from './types';
 
-const DAILY_WORK_HOURS = 7.5;
+export const DAILY_WORK_HOURS = 7.5;
 
 /** Hours and multipliers are both scaled by 100. */
 const HOURS_TIMES_MULTIPLIER_SCALE = 10_000;

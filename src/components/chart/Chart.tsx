@@ -34,6 +34,8 @@ interface ChartProps {
   /** Starts the text equivalent, which then lists every point. */
   label: string;
   points: ChartPoint[];
+  /** The values of a second series, which the axis must also enclose. */
+  extraValues?: Kurus[];
   selectedIndex: number;
   onSelect: (index: number) => void;
   /** Returns the SVG elements of the data. */
@@ -41,7 +43,8 @@ interface ChartProps {
 }
 
 /** The frame of a chart of amounts: a zero-based axis, and a tooltip that follows a tap or a horizontal drag. */
-export function Chart({ label, points, selectedIndex, onSelect, renderMarks }: ChartProps): ReactNode {
+export function Chart(props: ChartProps): ReactNode {
+  const { label, points, extraValues = [], selectedIndex, onSelect, renderMarks } = props;
   const translator = useTranslator();
   const { colors } = useTheme();
   const playHaptic = useHaptics();
@@ -51,7 +54,7 @@ export function Chart({ label, points, selectedIndex, onSelect, renderMarks }: C
     value === null ? [] : [{ index, label, value: translator.formatMoney(value) }],
   );
   const selected = descriptions.find(({ index }) => index === selectedIndex);
-  const ticks = createTicks(points.map(({ value }) => value ?? 0));
+  const ticks = createTicks([...points.map(({ value }) => value ?? 0), ...extraValues]);
   const left = CHARACTER_WIDTH * Math.max(...ticks.map((tick) => formatTick(translator, tick).length)) + 4;
   const area = { left, top: PLOT_TOP, width: width - left, height: PLOT_HEIGHT };
   const scale = createChartScale(area, ticks, points.length);

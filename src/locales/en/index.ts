@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { chart } from './chart';
 import { common } from './common';
 import { exportMessages } from './export';
+import { forecast } from './forecast';
 import { dateRange, items } from './items';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
@@ -10,6 +11,7 @@ import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
+import { severance } from './severance';
 
 export const en: typeof tr = {
   backup,
@@ -18,6 +20,7 @@ export const en: typeof tr = {
   dateRange,
   dayEntry,
   export: exportMessages,
+  forecast,
   items,
   legal,
   month,
@@ -26,4 +29,5 @@ export const en: typeof tr = {
   payroll,
   pro,
   profile,
+  severance,
 };

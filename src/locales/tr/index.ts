@@ -2,6 +2,7 @@ import { backup } from './backup';
 import { chart } from './chart';
 import { common } from './common';
 import { exportMessages } from './export';
+import { forecast } from './forecast';
 import { dateRange, items } from './items';
 import { legal } from './legal';
 import { dayEntry, month } from './month';
@@ -9,6 +10,7 @@ import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
+import { severance } from './severance';
 
 export const tr = {
   backup,
@@ -17,6 +19,7 @@ export const tr = {
   dateRange,
   dayEntry,
   export: exportMessages,
+  forecast,
   items,
   legal,
   month,
@@ -25,4 +28,5 @@ export const tr = {
   payroll,
   pro,
   profile,
+  severance,
 };
