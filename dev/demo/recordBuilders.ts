@@ -8,9 +8,19 @@ import type {
   MonthItem,
   OvertimeType,
   Profile,
+  RecurringItem,
+  RecurringItemOverride,
 } from '../../src/payroll/types';
 import { closeMonth } from '../../src/records/monthChanges';
 import { type ChangeContext, EMPTY_RECORDS, type Records } from '../../src/records/records';
+
+/** The item fields of ₺350 for each day worked. */
+export const DAILY_MEAL_PAY = {
+  category: 'meal',
+  amount: toKurus(350),
+  isDailyRate: true,
+  hasMealExemption: true,
+} as const;
 
 export function createProfile(fields: Partial<Profile> = {}): Profile {
   return {
@@ -60,6 +70,22 @@ export function createItemFields(fields: Partial<ItemFields> = {}): ItemFields {
 
 export function createItem(id: number, month: MonthKey, fields: Partial<ItemFields> = {}): MonthItem {
   return { id, month, ...createItemFields(fields) };
+}
+
+export function createRecurringItem(
+  id: number,
+  startMonth: MonthKey,
+  fields: Partial<RecurringItem> = {},
+): RecurringItem {
+  return { id, startMonth, endMonth: null, ...createItemFields(fields) };
+}
+
+export function createOverride(
+  recurringItemId: number,
+  month: MonthKey,
+  fields: Partial<RecurringItemOverride> = {},
+): RecurringItemOverride {
+  return { recurringItemId, month, isSkipped: false, ...createItemFields(fields) };
 }
 
 export function closeMonths(records: Records, months: MonthKey[], context: ChangeContext): Records {
