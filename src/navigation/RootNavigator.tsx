@@ -16,6 +16,15 @@ import { LegalScreen } from '../screens/legal/LegalScreen';
 import { MonthResultScreen } from '../screens/monthResult/MonthResultScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { OvertimeSettingsScreen } from '../screens/settings/OvertimeSettingsScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { PensionRateScreen } from '../screens/settings/rules/PensionRateScreen';
+import { WorkplaceRuleScreen } from '../screens/settings/rules/WorkplaceRuleScreen';
+import { WorkplaceRulesScreen } from '../screens/settings/rules/WorkplaceRulesScreen';
+import { SalaryFormScreen } from '../screens/settings/salary/SalaryFormScreen';
+import { SalaryHistoryScreen } from '../screens/settings/salary/SalaryHistoryScreen';
+import { OpeningTaxBaseFormScreen } from '../screens/settings/taxBases/OpeningTaxBaseFormScreen';
+import { OpeningTaxBasesScreen } from '../screens/settings/taxBases/OpeningTaxBasesScreen';
 import { SeveranceScreen } from '../screens/severance/SeveranceScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectHasProfile } from '../store/selectors';
@@ -50,6 +59,15 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="MonthResult" component={MonthResultScreen} />
             <Stack.Screen name="Forecast" component={ForecastScreen} />
             <Stack.Screen name="Severance" component={SeveranceScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="SalaryHistory" component={SalaryHistoryScreen} />
+            <Stack.Screen name="SalaryForm" component={SalaryFormScreen} />
+            <Stack.Screen name="OvertimeSettings" component={OvertimeSettingsScreen} />
+            <Stack.Screen name="WorkplaceRules" component={WorkplaceRulesScreen} />
+            <Stack.Screen name="WorkplaceRule" component={WorkplaceRuleScreen} />
+            <Stack.Screen name="PensionRate" component={PensionRateScreen} />
+            <Stack.Screen name="OpeningTaxBases" component={OpeningTaxBasesScreen} />
+            <Stack.Screen name="OpeningTaxBaseForm" component={OpeningTaxBaseFormScreen} />
             <Stack.Group {...sheets}>
               <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
             </Stack.Group>

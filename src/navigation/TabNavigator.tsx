@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactNode } from 'react';
 
 import { MonthScreen } from '../screens/month/MonthScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Tabs.Screen name="Month" component={MonthScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -4,7 +4,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Backup } from '../backup/payload';
 import type { DateKey, MonthKey } from '../payroll/dates';
 import type { ItemKey } from '../payroll/items';
+import type { SalaryPeriod } from '../payroll/salaryHistory';
 import type { ItemKind } from '../payroll/types';
+import type { RuleName } from '../screens/settings/rules/ruleDefinitions';
 
 export type TabParamList = {
   Month: undefined;
@@ -28,6 +30,15 @@ export type RootStackParamList = {
   BackupExport: undefined;
   BackupRestore: undefined;
   BackupConfirmation: { backup: Backup };
+  Profile: undefined;
+  SalaryHistory: undefined;
+  SalaryForm: { period: SalaryPeriod } | undefined;
+  OvertimeSettings: undefined;
+  WorkplaceRules: undefined;
+  WorkplaceRule: { name: RuleName };
+  PensionRate: undefined;
+  OpeningTaxBases: undefined;
+  OpeningTaxBaseForm: undefined;
   Paywall: undefined;
   Legal: { document: 'disclaimer' | 'privacy' | 'terms' };
 };

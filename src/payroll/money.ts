@@ -20,16 +20,23 @@ export function toHundredths(value: number): number {
   return Math.round(value * 100);
 }
 
+/** Converts a fraction such as 0.03 to 3, with two decimals. */
+export function convertRateToPercent(rate: number): number {
+  return Math.round(rate * 10_000) / 100;
+}
+
+export function convertPercentToRate(percent: number): number {
+  return toHundredths(percent) / 10_000;
+}
+
 /** Returns `amount × numerator ÷ denominator`, exact and rounded half up. Arguments are non-negative integers. */
 export function multiplyDivide(amount: Kurus, numerator: number, denominator: number): Kurus {
-  const product = amount * numerator;
-  if (product <= Number.MAX_SAFE_INTEGER) {
-    const remainder = product % denominator;
-    return (product - remainder) / denominator + (2 * remainder >= denominator ? 1 : 0);
+  const dividend = 2 * amount * numerator + denominator;
+  if (dividend <= Number.MAX_SAFE_INTEGER) {
+    return Math.floor(dividend / (2 * denominator));
   }
-  // BigInt is 25 times slower than Number on Hermes, so only products above 2^53 use it.
-  const doubledProduct = BigInt(amount) * BigInt(2 * numerator);
-  return Number((doubledProduct + BigInt(denominator)) / BigInt(2 * denominator));
+  // BigInt is 25 times slower than Number on Hermes, so only values above 2^53 use it.
+  return Number((BigInt(amount) * BigInt(2 * numerator) + BigInt(denominator)) / BigInt(2 * denominator));
 }
 
 /** Returns `amount × rate`, rounded half up. `rate` is a fraction, such as 0.14. */

@@ -30,7 +30,10 @@ export function updateProfile(fields: Partial<Profile>): RecordsChange {
 }
 
 /** Replaces the salary change of the same month, and the one of `replacedMonth` when an entry is moved. */
-export function saveSalaryChange(salaryChange: SalaryChange, replacedMonth?: MonthKey): RecordsChange {
+export function saveSalaryChange(
+  salaryChange: SalaryChange,
+  replacedMonth: MonthKey | null = null,
+): RecordsChange {
   return (records) => {
     const otherRecords = removeRows(records, 'salaryChanges', (row) => row.effectiveMonth === replacedMonth);
     return putRows(otherRecords, 'salaryChanges', [salaryChange]);

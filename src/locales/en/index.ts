@@ -11,7 +11,9 @@ import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
+import { settings } from './settings';
 import { severance } from './severance';
+import { workplaceRules } from './workplaceRules';
 
 export const en: typeof tr = {
   backup,
@@ -29,5 +31,7 @@ export const en: typeof tr = {
   payroll,
   pro,
   profile,
+  settings,
   severance,
+  workplaceRules,
 };

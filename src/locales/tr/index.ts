@@ -10,7 +10,9 @@ import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
+import { settings } from './settings';
 import { severance } from './severance';
+import { workplaceRules } from './workplaceRules';
 
 export const tr = {
   backup,
@@ -28,5 +30,7 @@ export const tr = {
   payroll,
   pro,
   profile,
+  settings,
   severance,
+  workplaceRules,
 };

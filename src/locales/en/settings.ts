@@ -1,0 +1,85 @@
+import type { settings as turkishSettings } from '../tr/settings';
+
+export const settings: typeof turkishSettings = {
+  sections: { payroll: 'Pay and workplace', preferences: 'App', data: 'Your data' },
+  proOffer: 'Payslip check, forecast, severance and backup',
+  proActive: 'Every feature is unlocked',
+  saved: 'Saved',
+  monthSpan: '%{first} – %{last} (%{monthCount} months)',
+  closedMonthsKeepRules:
+    'Closed months keep the old setting. The change applies to every open month, past ones included.',
+  theme: 'Theme',
+  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  languages: { system: 'Device', tr: 'Türkçe', en: 'English' },
+  haptics: 'Haptics',
+  version: 'Elegeçen %{version}',
+  salary: {
+    title: 'Salary and raises',
+    amounts: { gross: '%{amount} gross', net: '%{amount} net' },
+    current: { gross: 'Your gross salary', net: 'Your net salary' },
+    sinceStart: 'From your start date',
+    since: 'From %{month}',
+    raisePercent: '%{percent} raise',
+    history: 'Salary history',
+    historyHint: 'Each month uses the salary in force at the time. Tap an entry to correct it.',
+    change: 'Change salary',
+    correct: 'Correct salary',
+    delete: 'Delete salary entry',
+    deleted: 'Salary entry deleted',
+    reason: 'Reason for the change',
+    reasons: {
+      raise: { label: 'I got a raise', detail: 'Starts in the month you choose; earlier ones stay' },
+      correction: { label: 'I entered it wrong', detail: 'Corrects your current salary from when it began' },
+    },
+    effectiveMonth: 'First month it applies',
+    replacesEntry: 'This month already has a salary entry, which this one replaces.',
+    closedMonthsKeepSalary:
+      'Closed months keep the old salary: %{months}. Reopen a month to use the new one.',
+  },
+  profile: {
+    title: 'Profile',
+    summary: 'Start date: %{date}',
+    carriedOverLeave: 'Carried-over leave',
+    carriedOverLeaveHint: 'Leave days left from earlier years. They are shown apart from this year’s.',
+    daysUnit: 'days',
+    confirmTitle: 'Change your start date to %{date}?',
+    confirm: 'Change date',
+    impact: {
+      affectedMonths: 'Affected months: %{months}. Nothing is deleted.',
+      excludedClosedMonths:
+        'These closed months stay in Reports but leave your tax base and leave count: %{months}.',
+      recalculatedMonths: 'The tax of these closed months is recalculated: %{months}.',
+    },
+  },
+  overtime: { title: 'Overtime multipliers' },
+  taxBases: {
+    title: 'Tax base',
+    summary: 'Match the cumulative base on a payslip',
+    count: { one: 'Matched to %{count} payslip', other: 'Matched to %{count} payslips' },
+    emptyTitle: 'Make your tax match your payslip',
+    explanation:
+      'Your tax bracket depends on what you have earned since January. Months without entries count at salary alone, so if you had overtime or bonuses in them, add the cumulative base from a payslip.',
+    listTitle: 'Entered from payslips',
+    listHint: 'Each amount replaces our calculation, and the later months of that year continue from it.',
+    add: 'Add tax base',
+    source: '%{month} payslip',
+    unused: '%{month} payslip · before your start date, not used',
+    delete: 'Delete the %{month} tax base',
+    deleted: 'Tax base deleted',
+    december: 'A December payslip is not needed: the base starts at zero in January.',
+    replaces: 'You entered %{amount} for this month; the new amount replaces it.',
+    effect:
+      'The later months of that year continue from this amount. The tax of closed ones is recalculated too.',
+  },
+  deleteAll: {
+    title: 'Delete all data',
+    subtitle: 'Cannot be undone',
+    confirmTitle: 'Delete all your data?',
+    confirmMessage:
+      'Your profile, salary history and every month are permanently deleted from this phone. Pro and any backups you made are kept.',
+    confirm: 'Delete everything',
+    done: 'All your data was deleted',
+    failed: 'Could not delete your data; your records are still here. Try again.',
+  },
+};
