@@ -9,6 +9,7 @@ import { BackupRestoreScreen } from '../screens/backup/BackupRestoreScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { DateRangeScreen } from '../screens/dateRange/DateRangeScreen';
 import { DayEntryScreen } from '../screens/dayEntry/DayEntryScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { ForecastScreen } from '../screens/forecast/ForecastScreen';
 import { ItemFormScreen } from '../screens/items/ItemFormScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
@@ -70,6 +71,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="OpeningTaxBaseForm" component={OpeningTaxBaseFormScreen} />
             <Stack.Group {...sheets}>
               <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
+              <Stack.Screen name="Export" component={ExportScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -2,6 +2,8 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactNode } from 'react';
 
 import { MonthScreen } from '../screens/month/MonthScreen';
+import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -16,6 +18,8 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Tabs.Screen name="Month" component={MonthScreen} />
+      <Tabs.Screen name="Reports" component={ReportsScreen} />
+      <Tabs.Screen name="Reference" component={ReferenceScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -17,11 +17,15 @@ export const exportMessages: typeof turkishExportMessages = {
   yearTitle: 'Pay summary for %{year}',
   breakdown: 'Breakdown',
   timesheet: 'Timesheet',
-  earningsTable: 'Earnings and attendance',
   deductionsTable: 'Deductions and take-home pay',
-  estimateNote: 'Estimated months have no entries and count at the salary and recurring items.',
+  monthStates: {
+    closed: 'Closed month',
+    open: 'Open month; amounts may change',
+    estimated: 'No entries; amounts are estimates',
+  },
   total: 'Total',
   columns: {
+    year: 'Year',
     month: 'Month',
     state: 'Status',
     line: 'Line',

@@ -11,6 +11,8 @@ import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
+import { reference } from './reference';
+import { reports } from './reports';
 import { settings } from './settings';
 import { severance } from './severance';
 import { workplaceRules } from './workplaceRules';
@@ -31,6 +33,8 @@ export const en: typeof tr = {
   payroll,
   pro,
   profile,
+  reference,
+  reports,
   settings,
   severance,
   workplaceRules,

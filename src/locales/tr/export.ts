@@ -15,11 +15,15 @@ export const exportMessages = {
   yearTitle: '%{year} maaş özeti',
   breakdown: 'Maaş hesabı',
   timesheet: 'Puantaj',
-  earningsTable: 'Kazançlar ve çalışma',
   deductionsTable: 'Kesintiler ve ele geçen',
-  estimateNote: 'Tahmini aylarda kayıt yok; maaş ve düzenli kalemler üzerinden hesaplandı.',
+  monthStates: {
+    closed: 'Kapatılmış ay',
+    open: 'Ay açık, tutarlar değişebilir',
+    estimated: 'Kayıt yok, tutarlar tahmini',
+  },
   total: 'Toplam',
   columns: {
+    year: 'Yıl',
     month: 'Ay',
     state: 'Durum',
     line: 'Kalem',

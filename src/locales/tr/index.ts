@@ -10,6 +10,8 @@ import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
 import { pro } from './pro';
+import { reference } from './reference';
+import { reports } from './reports';
 import { settings } from './settings';
 import { severance } from './severance';
 import { workplaceRules } from './workplaceRules';
@@ -30,6 +32,8 @@ export const tr = {
   payroll,
   pro,
   profile,
+  reference,
+  reports,
   settings,
   severance,
   workplaceRules,

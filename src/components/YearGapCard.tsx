@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { useLedger } from '../hooks/useLedger';
+import { useTranslator } from '../hooks/useTranslator';
+import { getYear } from '../payroll/dates';
+import { listTableYears } from '../payroll/taxTables';
+import type { YearSummary } from '../payroll/yearSummary';
+import { useAppSelector } from '../store/hooks';
+import { selectToday } from '../store/selectors';
+import { Button } from './Button';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+
+interface YearGapCardProps {
+  gap: NonNullable<YearSummary['gap']>;
+  year: number;
+  onShowYear: (year: number) => void;
+}
+
+interface GapContent {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The nearest year that has content. */
+  targetYear: number;
+}
+
+function useGapContent({ gap, year }: YearGapCardProps): GapContent {
+  const { t, formatDate } = useTranslator();
+  const { tables, records } = useLedger();
+  const currentYear = getYear(useAppSelector(selectToday));
+  const { employmentStart } = records.profile;
+  const firstTableYear = Math.min(...listTableYears(tables));
+
+  if (gap === 'future') {
+    return {
+      icon: 'hourglass',
+      title: t('reports.gaps.future.title', { year }),
+      message: t('reports.gaps.future.message'),
+      targetYear: currentYear,
+    };
+  }
+  if (gap === 'beforeEmployment') {
+    return {
+      icon: 'briefcase',
+      title: t('reports.gaps.beforeEmployment'),
+      message: t('month.beforeEmployment.message', { date: formatDate(employmentStart) }),
+      targetYear: Math.min(currentYear, Math.max(firstTableYear, getYear(employmentStart))),
+    };
+  }
+  if (year < firstTableYear) {
+    return {
+      icon: 'archive',
+      title: t('reports.gaps.beforeTables.title', { year }),
+      message: t('reports.gaps.beforeTables.message', { year: firstTableYear }),
+      targetYear: firstTableYear,
+    };
+  }
+  return {
+    icon: 'cloud-download',
+    title: t('common.refusals.missingTables', { year }),
+    message: t('month.missingTablesHint'),
+    targetYear: Math.max(...listTableYears(tables)),
+  };
+}
+
+/** Explains why a year has nothing to show, and leads to one that has. */
+export function YearGapCard(props: YearGapCardProps): ReactNode {
+  const { t } = useTranslator();
+  const { targetYear, ...content } = useGapContent(props);
+  return (
+    <Card>
+      <EmptyState {...content}>
+        {targetYear !== props.year && (
+          <Button
+            label={t('reports.showYear', { year: targetYear })}
+            onPress={() => props.onShowYear(targetYear)}
+          />
+        )}
+      </EmptyState>
+    </Card>
+  );
+}

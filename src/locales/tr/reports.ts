@@ -1,0 +1,31 @@
+export const reports = {
+  title: '%{year} özeti',
+  previousYear: 'Önceki yıl',
+  nextYear: 'Sonraki yıl',
+  export: 'Yılı dışa aktar',
+  currentYearNet: 'Bu yıl ele geçen',
+  otherYearNet: '%{year} yılında ele geçen',
+  chart: 'Aylara göre ele geçen',
+  months: 'Ay ay',
+  grossAndDeductions: 'Brüt\u00A0%{gross} · Kesinti\u00A0%{deductions}',
+  overtimeHours: '%{hours} mesai',
+  total: 'Toplam',
+  estimateNote: 'Tahmini aylarda kayıt yok; maaşa ve düzenli kalemlere göre hesaplandı.',
+  breakdown: 'Brütten nete',
+  forecast: { title: 'Maaş tahmini', hint: 'Önümüzdeki 12 ay' },
+  severance: { title: 'Kıdem ve ihbar', hint: 'Bugün ayrılsan' },
+  overtime: {
+    title: 'Yıllık mesai',
+    remaining: 'Yasal sınıra %{hours} kaldı.',
+    exceeded: 'Yasal sınırı %{hours} aştın. Sınırın üstündeki mesainin de ödenmesi gerekir.',
+  },
+  gaps: {
+    future: { title: '%{year} henüz başlamadı', message: 'Aylar geldikçe özetin burada oluşacak.' },
+    beforeEmployment: 'Henüz işe başlamamıştın',
+    beforeTables: {
+      title: '%{year} vergi tabloları uygulamada yok',
+      message: 'Hesaplar %{year} ve sonrası için yapılır.',
+    },
+  },
+  showYear: '%{year} yılını göster',
+};

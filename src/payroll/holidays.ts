@@ -1,0 +1,33 @@
+import { countDaysInRange, type DateKey, getYear, shiftDate } from './dates';
+import type { Holiday, TaxTables } from './taxTables';
+
+/** The consecutive days of one holiday. */
+export interface HolidayPeriod extends Holiday {
+  lastDate: DateKey;
+  dayCount: number;
+}
+
+export function listHolidayPeriods(tables: TaxTables, year: number): HolidayPeriod[] {
+  const periods: HolidayPeriod[] = [];
+  for (const holiday of tables[year]?.holidays ?? []) {
+    const previous = periods[periods.length - 1];
+    if (previous?.name === holiday.name && shiftDate(previous.lastDate, 1) === holiday.date) {
+      previous.lastDate = holiday.date;
+      previous.dayCount += 1;
+    } else {
+      periods.push({ ...holiday, lastDate: holiday.date, dayCount: 1 });
+    }
+  }
+  return periods;
+}
+
+/** Returns the holiday that is in progress on `today` or starts next, in this year or the following one. */
+export function findNextHoliday(
+  tables: TaxTables,
+  today: DateKey,
+): { period: HolidayPeriod; daysUntilStart: number } | undefined {
+  const period = [getYear(today), getYear(today) + 1]
+    .flatMap((year) => listHolidayPeriods(tables, year))
+    .find(({ lastDate }) => lastDate >= today);
+  return period && { period, daysUntilStart: Math.max(0, countDaysInRange(today, period.date) - 1) };
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useTranslator } from '../../hooks/useTranslator';
+import type { MonthKey } from '../../payroll/dates';
+import type { MonthSummary, PayTotals, YearSummary } from '../../payroll/yearSummary';
+import { showMonth } from '../../store/calendarSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { SPACING } from '../../theme/tokens';
+import { MONTH_STATE_APPEARANCES } from './monthStateAppearance';
+
+const WHOLE_LIRA = { hideKurus: true };
+const CHEVRON_SIZE = 16;
+
+interface RowContentProps {
+  title: string;
+  totals: PayTotals;
+  state?: MonthSummary['state'];
+}
+
+function RowContent({ title, totals, state }: RowContentProps): ReactNode {
+  const { t, formatMoney, formatHours } = useTranslator();
+  const appearance = state && MONTH_STATE_APPEARANCES[state];
+  const weight = state ? 'semibold' : 'bold';
+  return (
+    <View style={styles.content}>
+      <View style={styles.titleRow}>
+        <Text weight={weight}>{title}</Text>
+        {appearance && (
+          <View style={styles.state}>
+            <Icon name={appearance.icon} size={12} color={appearance.hue} />
+            <Text variant="caption" color={appearance.hue}>
+              {t(`payroll.monthStates.${state}`)}
+            </Text>
+          </View>
+        )}
+        <Text weight={weight} color={totals.net < 0 ? 'red' : 'default'} isNumeric style={styles.net}>
+          {formatMoney(totals.net)}
+        </Text>
+      </View>
+      <Text variant="caption" color="secondary">
+        {t('reports.grossAndDeductions', {
+          gross: formatMoney(totals.grossTotal, WHOLE_LIRA),
+          deductions: formatMoney(totals.deductions, WHOLE_LIRA),
+        })}
+      </Text>
+      {totals.overtimeHours > 0 && (
+        <Text variant="caption" color="orange">
+          {t('reports.overtimeHours', { hours: formatHours(totals.overtimeHours) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The year's months, latest first, and their total. */
+export function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { t, formatMonthName } = useTranslator();
+  const hasEstimate = summary.months.some(({ state }) => state === 'estimated');
+
+  function openMonth(month: MonthKey): void {
+    dispatch(showMonth(month));
+    navigation.navigate('Tabs', { screen: 'Month' });
+  }
+
+  return (
+    <Section title={t('reports.months')} footnote={hasEstimate ? t('reports.estimateNote') : undefined}>
+      <ListCard>
+        {[...summary.months].reverse().map(({ month, state, totals }) => (
+          <Touchable
+            key={month}
+            testID={`report-month-${month}`}
+            onPress={() => openMonth(month)}
+            style={styles.row}
+          >
+            <RowContent title={formatMonthName(month)} totals={totals} state={state} />
+            <Icon name="chevron-forward" size={CHEVRON_SIZE} />
+          </Touchable>
+        ))}
+        <View accessible testID="report-total" style={[styles.row, styles.totalRow]}>
+          <RowContent title={t('reports.total')} totals={summary.totals} />
+        </View>
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: 10,
+    marginRight: -SPACING.xs,
+  },
+  totalRow: { paddingRight: CHEVRON_SIZE + SPACING.xs },
+  content: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  state: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  net: { marginLeft: 'auto', maxWidth: '100%' },
+});

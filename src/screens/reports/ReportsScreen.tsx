@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '../../components/Amount';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { YearArrows } from '../../components/YearArrows';
+import { YearGapCard } from '../../components/YearGapCard';
+import { useLedger } from '../../hooks/useLedger';
+import { useSelectedYear } from '../../hooks/useSelectedYear';
+import { useTranslator } from '../../hooks/useTranslator';
+import { getYear } from '../../payroll/dates';
+import { getOvertimeUsage, summarizeYear } from '../../payroll/yearSummary';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
+import { SPACING } from '../../theme/tokens';
+import { OvertimeLimitCard } from './OvertimeLimitCard';
+import { ProTiles } from './ProTiles';
+import { ReportRows } from './ReportRows';
+import { YearBreakdown } from './YearBreakdown';
+import { YearChart } from './YearChart';
+
+export function ReportsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { t } = useTranslator();
+  const ledger = useLedger();
+  const today = useAppSelector(selectToday);
+  const [year, selectYear] = useSelectedYear();
+  const summary = summarizeYear(ledger, year, today);
+  const overtimeUsage = getOvertimeUsage(ledger, year, today);
+  const hasResults = summary.months.length > 0;
+
+  const actions = (
+    <>
+      <YearArrows year={year} onChange={selectYear} />
+      <IconButton
+        icon="share-outline"
+        label={t('reports.export')}
+        isDisabled={!hasResults}
+        onPress={() => navigation.navigate('Export', { year })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader icon="bar-chart" hue="orange" title={t('reports.title', { year })} actions={actions} />
+      }
+    >
+      {hasResults ? (
+        <Card style={styles.chartCard}>
+          <View>
+            <Text variant="caption" color="secondary">
+              {t(year === getYear(today) ? 'reports.currentYearNet' : 'reports.otherYearNet', { year })}
+            </Text>
+            <Amount testID="report-net" amount={summary.totals.net} />
+          </View>
+          <YearChart key={year} summary={summary} />
+        </Card>
+      ) : (
+        summary.gap && <YearGapCard gap={summary.gap} year={year} onShowYear={selectYear} />
+      )}
+      <ProTiles />
+      {hasResults && <ReportRows summary={summary} />}
+      {(hasResults || overtimeUsage.hours > 0) && <OvertimeLimitCard usage={overtimeUsage} />}
+      {hasResults && <YearBreakdown totals={summary.totals} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chartCard: { paddingVertical: 14, gap: SPACING.xs },
+});

@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Chart } from '../../components/chart/Chart';
+import type { ChartScale } from '../../components/chart/scale';
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../hooks/useTranslator';
+import { listMonthsInYear } from '../../payroll/dates';
+import type { YearSummary } from '../../payroll/yearSummary';
+import { SPACING } from '../../theme/tokens';
+import { Bar } from './Bar';
+import { MONTH_STATES } from './monthStateAppearance';
+
+const BAR_WIDTH_RATIO = 0.62;
+const MIN_BAR_HEIGHT = 4;
+
+function Legend({ summary }: { summary: YearSummary }): ReactNode {
+  const { t } = useTranslator();
+  const states = MONTH_STATES.filter((state) => summary.months.some((month) => month.state === state));
+  return (
+    <View aria-hidden style={styles.legend}>
+      {states.map((state) => (
+        <View key={state} style={styles.legendItem}>
+          <Svg width={13} height={13}>
+            <Bar state={state} x={1} y={1} width={11} height={11} />
+          </Svg>
+          <Text variant="caption" color="secondary" maxScale={1.4}>
+            {t(`payroll.monthStates.${state}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One bar of take-home pay per month. The latest month is selected at first. */
+export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
+  const { t, formatMonthName } = useTranslator();
+  const columns = listMonthsInYear(summary.year).map((month) => ({
+    month,
+    monthSummary: summary.months.find((candidate) => candidate.month === month),
+  }));
+  const [selectedIndex, setSelectedIndex] = useState<number>();
+  const latestMonth = summary.months[summary.months.length - 1]?.month;
+
+  function renderBars({ columnWidth, getX, getY }: ChartScale): ReactNode {
+    const width = columnWidth * BAR_WIDTH_RATIO;
+    return columns.map(({ month, monthSummary }, index) => {
+      const net = monthSummary?.totals.net ?? 0;
+      const height = Math.max(MIN_BAR_HEIGHT, Math.abs(getY(net) - getY(0)));
+      const y = net < 0 ? getY(0) : getY(0) - height;
+      return (
+        <Bar
+          key={month}
+          state={monthSummary?.state}
+          x={getX(index) - width / 2}
+          y={y}
+          width={width}
+          height={height}
+        />
+      );
+    });
+  }
+
+  return (
+    <View style={styles.chart}>
+      <Chart
+        label={t('reports.chart')}
+        points={columns.map(({ month, monthSummary }) => ({
+          value: monthSummary?.totals.net ?? null,
+          axisLabel: formatMonthName(month, 'narrow'),
+          label: formatMonthName(month),
+        }))}
+        selectedIndex={selectedIndex ?? columns.findIndex(({ month }) => month === latestMonth)}
+        onSelect={setSelectedIndex}
+        renderMarks={renderBars}
+      />
+      <Legend summary={summary} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
