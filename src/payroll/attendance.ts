@@ -13,6 +13,15 @@ import { sumBy, toHundredths } from './money';
 import { findHoliday, type TaxTables } from './taxTables';
 import type { Attendance, DayCounts, DayEntry, DayStatus, MonthInput, OvertimeType, Profile } from './types';
 
+const EMPTY_ATTENDANCE: Attendance = {
+  missingDayCount: 0,
+  sickDayCount: 0,
+  extendedSickDayCount: 0,
+  leaveDayCount: 0,
+  overtimeHours: { weekday: 0, rest: 0, holiday: 0 },
+  holidayShifts: [],
+};
+
 function sumOvertimeHours(days: DayEntry[], type: OvertimeType): number {
   return sumBy(days, (day) => (day.otType === type ? toHundredths(day.otHours) : 0)) / 100;
 }
@@ -32,6 +41,9 @@ export function summarizeAttendance(
   previousMonthDays: DayEntry[],
   tables: TaxTables,
 ): Attendance {
+  if (days.length === 0) {
+    return EMPTY_ATTENDANCE;
+  }
   const filterByStatus = (status: DayStatus): DayEntry[] => days.filter((day) => day.status === status);
   const sickDays = filterByStatus('sick');
   const isSickOn = (date: DateKey): boolean =>

@@ -10,6 +10,7 @@ import { dayEntry, month } from './month';
 import { monthResult } from './monthResult';
 import { onboarding, profile } from './onboarding';
 import { payroll } from './payroll';
+import { payslip } from './payslip';
 import { pro } from './pro';
 import { reference } from './reference';
 import { reports } from './reports';
@@ -31,6 +32,7 @@ export const en: typeof tr = {
   monthResult,
   onboarding,
   payroll,
+  payslip,
   pro,
   profile,
   reference,

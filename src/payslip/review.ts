@@ -1,0 +1,33 @@
+import type { ParsedPayslip, ParsedValue, PayslipLineKey, UnmatchedLine } from './types';
+
+/** The lines that a payslip may print in several parts. */
+const ADDITIVE_KEYS: PayslipLineKey[] = ['basePay', 'overtimeTotal', 'otherDeductions'];
+
+export const EMPTY_PAYSLIP: ParsedPayslip = {
+  pageIndexes: [],
+  month: null,
+  lines: {},
+  unmatchedLines: [],
+  isUnemploymentMerged: false,
+};
+
+/**
+ * Returns the value of the line `key` once `mappedLines` are assigned to it. A sum with a parsed amount is
+ * uncertain, since that amount may be a total that already includes the parts.
+ */
+export function resolveMappedValue(
+  payslip: ParsedPayslip,
+  key: PayslipLineKey,
+  mappedLines: UnmatchedLine[],
+): ParsedValue | undefined {
+  const parsedValue = payslip.lines[key];
+  const lastLine = mappedLines[mappedLines.length - 1];
+  if (lastLine === undefined) {
+    return parsedValue;
+  }
+  if (!ADDITIVE_KEYS.includes(key)) {
+    return { amount: lastLine.amount, isUncertain: mappedLines.length > 1 };
+  }
+  const amount = mappedLines.reduce((total, line) => total + line.amount, parsedValue?.amount ?? 0);
+  return { amount, isUncertain: parsedValue !== undefined };
+}
