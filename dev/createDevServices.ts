@@ -3,6 +3,7 @@ import { PRODUCT_IDS, type ProductId } from '../src/services/billing';
 import { createNativeServices } from '../src/services/createNativeServices';
 import { nativeDisplay } from '../src/services/display/nativeDisplay';
 import type { Services } from '../src/services/services';
+import { type CameraState, createBrowserCamera } from './browser/browserCamera';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDialogs } from './browser/browserDialogs';
 import { browserExporter } from './browser/browserExporter';
@@ -30,6 +31,7 @@ function createBrowserServices(options: DevOptions): Partial<Services> {
     dialogs: browserDialogs,
     sheets: browserSheets,
     files: browserFiles,
+    camera: createBrowserCamera(options.camera as CameraState | undefined),
     exporter: browserExporter,
     textRecognizer: tesseractTextRecognizer,
     DatePicker: BrowserDatePicker,

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { CAMERA_STATES } from './browser/browserCamera';
 import { AD_OUTCOMES } from './fakeAds';
 import { BILLING_OUTCOMES } from './fakeBilling';
 
@@ -18,6 +19,8 @@ export const DEV_CHOICES = {
   /** The fake store's result for purchases and restores. */
   billing: BILLING_OUTCOMES,
   ad: AD_OUTCOMES,
+  /** The state of the browser's stand-in camera. */
+  camera: CAMERA_STATES,
 } as const;
 
 export type DevOptionName = keyof typeof DEV_CHOICES;

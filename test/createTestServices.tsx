@@ -6,6 +6,7 @@ import { BUNDLED_TAX_TABLES } from '../src/payroll/taxTables';
 import { PRODUCT_IDS } from '../src/services/billing';
 import { DomTaskRunner } from '../src/services/domTasks/DomTaskRunner';
 import { nativeSheets } from '../src/services/sheets/nativeSheets';
+import { createFakeCamera } from './fakeCamera';
 import { FakeExporter } from './fakeExporter';
 import { createFakeImageNormalizer, FakeFiles } from './fakeFiles';
 import { nodeKeyDeriver, nodeSecureRandom } from './nodeCrypto';
@@ -46,6 +47,7 @@ export function createTestServices(options) {
     sheets: nativeSheets,
     domTaskRunner: new DomTaskRunner({ loadTimeoutMs: 30_000 }),
     files,
+    camera: createFakeCamera(files),
     exporter: new FakeExporter(),
     imageNormalizer: createFakeImageNormalizer(files),
     pdfReader: { readPdf: jest.fn(async () => []) },

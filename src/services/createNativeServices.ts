@@ -1,5 +1,6 @@
 import { BUNDLED_TAX_TABLES } from '../payroll/taxTables';
 import { placeholderAds } from './ads';
+import { nativeCamera } from './camera/nativeCamera';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { nativeDialogs } from './dialogs/nativeDialogs';
 import { nativeDisplay } from './display/nativeDisplay';
@@ -40,6 +41,7 @@ export function createNativeServices(options: NativeServiceOptions): Services {
     sheets: nativeSheets,
     domTaskRunner,
     files: nativeFiles,
+    camera: nativeCamera,
     exporter: createNativeExporter(nativeFiles),
     imageNormalizer: nativeImageNormalizer,
     pdfReader: createDomPdfReader(domTaskRunner),

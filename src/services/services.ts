@@ -4,6 +4,7 @@ import type { SqlConnection } from '../database/connection';
 import type { TaxTables } from '../payroll/taxTables';
 import type { Ads } from './ads';
 import type { Billing } from './billing';
+import type { Camera } from './camera/camera';
 import type { DatePickerProps } from './datePicker/datePicker';
 import type { Dialogs } from './dialogs/dialogs';
 import type { Display } from './display/display';
@@ -33,6 +34,7 @@ export interface Services {
   sheets: Sheets;
   domTaskRunner: DomTaskRunner;
   files: Files;
+  camera: Camera;
   exporter: Exporter;
   imageNormalizer: ImageNormalizer;
   pdfReader: PdfReader;
