@@ -79,6 +79,9 @@ export function prorateSgkCeiling(
   fullMonthContext: AssessmentContext,
   sgkDayCount: number,
 ): AssessmentContext {
+  if (sgkDayCount === PAYROLL_MONTH_DAY_COUNT) {
+    return fullMonthContext;
+  }
   const sgkCeiling = multiplyDivide(fullMonthContext.sgkCeiling, sgkDayCount, PAYROLL_MONTH_DAY_COUNT);
   return { ...fullMonthContext, sgkCeiling };
 }

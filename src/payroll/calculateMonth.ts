@@ -73,14 +73,12 @@ export function calculateMonth(input: MonthInput, opening: MonthOpening): MonthR
   const pensionContribution = applyRateInWholeLira(statutoryLines.sgkBase, rules.pensionRate);
   const otherDeductions =
     pensionContribution + sumItemAmounts(items, itemAmounts, (item) => item.kind === 'deduction');
-  return {
-    ...dayCounts,
-    ...wageLines,
-    ...statutoryLines,
+  // Without a JIT, spreading these objects costs more than the whole calculation.
+  return Object.assign(statutoryLines, dayCounts, wageLines, {
     itemAmounts,
     pensionContribution,
     otherDeductions,
     net: statutoryLines.netBeforeOtherDeductions - otherDeductions,
     sgkCarryOverEnd: calculateSgkCarryOverEnd(context, earnings),
-  };
+  });
 }

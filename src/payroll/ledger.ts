@@ -2,6 +2,7 @@ import { countWorkedDays, summarizeAttendance } from './attendance';
 import { calculateMonth } from './calculateMonth';
 import { getMonthKey, getMonthNumber, type MonthKey, shiftMonth } from './dates';
 import { expandItem, isBonusCategory, listItemOccurrences } from './items';
+import { memoizeByObject } from './memoize';
 import type { Kurus } from './money';
 import { getSalary, getWorkplaceRules } from './profile';
 import { findStatutoryFigures, type TaxTables } from './taxTables';
@@ -30,9 +31,7 @@ export function isCalculated(month: LedgerMonth): month is CalculatedMonth {
 }
 
 /** Days are indexed once per array, since most changes to the records leave the array as it is. */
-const daysByMonthCache = new WeakMap<DayEntry[], Map<MonthKey, DayEntry[]>>();
-
-function indexDaysByMonth(days: DayEntry[]): Map<MonthKey, DayEntry[]> {
+const indexDaysByMonth = memoizeByObject((days: DayEntry[]) => {
   const daysByMonth = new Map<MonthKey, DayEntry[]>();
   for (const day of days) {
     const month = getMonthKey(day.date);
@@ -44,7 +43,7 @@ function indexDaysByMonth(days: DayEntry[]): Map<MonthKey, DayEntry[]> {
     }
   }
   return daysByMonth;
-}
+});
 
 /** A read-only view of the records as a chain of months. Each month is calculated on first use and cached. */
 export class Ledger {
@@ -57,8 +56,7 @@ export class Ledger {
     readonly tables: TaxTables,
   ) {
     this.hireMonth = getMonthKey(records.profile.employmentStart);
-    this.daysByMonth = daysByMonthCache.get(records.days) ?? indexDaysByMonth(records.days);
-    daysByMonthCache.set(records.days, this.daysByMonth);
+    this.daysByMonth = indexDaysByMonth(records.days);
   }
 
   getMonth(month: MonthKey): LedgerMonth {

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { memoizeByObject } from '../payroll/memoize';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
 
 export interface Theme {
@@ -26,12 +27,7 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Styles>,
 ): () => Styles {
-  const stylesByTheme = new WeakMap<Theme, Styles>();
-  const getStyles = (theme: Theme): Styles => {
-    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
-    stylesByTheme.set(theme, styles);
-    return styles;
-  };
+  const getStyles = memoizeByObject((theme: Theme) => StyleSheet.create(buildStyles(theme)));
   return function useStyles() {
     return getStyles(useTheme());
   };
