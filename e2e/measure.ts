@@ -1,0 +1,54 @@
+import { getMedian } from '../scripts/bench/median';
+
+const CPU_THROTTLING_RATE = 4;
+
+/** Slows the page's main thread, as a stand-in for a slow phone. */
+export async function throttleCpu(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
+}
+
+/** Defines `window.waitForPaint(selector, text)`, which resolves to the time of the first frame that shows `text`. */
+export async function installPaintProbe(page) {
+  await page.addInitScript(() => {
+    window.waitForPaint = (selector, text = '') =>
+      new Promise((resolve) => {
+        const isShown = (element) =>
+          element.textContent.includes(text) && element.closest('[aria-hidden=true]') === null;
+        const observer = new MutationObserver(() => {
+          if ([...document.querySelectorAll(selector)].some(isShown)) {
+            observer.disconnect();
+            // A message posted from an animation frame is handled after that frame is painted.
+            requestAnimationFrame(() => {
+              const channel = new MessageChannel();
+              channel.port1.onmessage = () => resolve(performance.now());
+              channel.port2.postMessage(null);
+            });
+          }
+        });
+        observer.observe(document, { subtree: true, childList: true, characterData: true, attributes: true });
+      });
+  });
+}
+
+/** Returns the milliseconds from a click on `control` to the painted frame in which `selector` shows `text`. */
+export async function measureTap(control, selector, text) {
+  await control.page().waitForTimeout(300);
+  return control.evaluate(
+    async (element, expected) => {
+      const paintTime = window.waitForPaint(expected.selector, expected.text);
+      const startTime = performance.now();
+      element.click();
+      return (await paintTime) - startTime;
+    },
+    { selector, text },
+  );
+}
+
+export async function measureMedian(runCount, measureRun) {
+  const durations = [];
+  for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
+    durations.push(await measureRun(runIndex));
+  }
+  return getMedian(durations);
+}
