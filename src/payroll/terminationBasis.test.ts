@@ -1,0 +1,64 @@
+import { createAbsenceDay, createItem, createItemFields, createRecords } from '../../dev/demo/recordBuilders';
+import { Ledger } from './ledger';
+import { toKurus } from './money';
+import { BUNDLED_TAX_TABLES } from './taxTables';
+import { suggestBasis } from './terminationBasis';
+
+function suggest(recordFields, endDate = '2027-02-15') {
+  return suggestBasis(new Ledger(createRecords(recordFields), BUNDLED_TAX_TABLES), endDate);
+}
+
+function createRecurringItem(fields = {}) {
+  return { id: 1, startMonth: '2026-01', endMonth: null, ...createItemFields(fields) };
+}
+
+test('suggests the salary in force in the end month', () => {
+  const salaryChanges = [{ effectiveMonth: '2027-07', salaryType: 'gross', monthlyAmount: toKurus(80_000) }];
+
+  expect(suggest({ salaryChanges }, '2027-07-01').grossSalary).toBe(toKurus(80_000));
+});
+
+test('solves the gross salary of a net contract', () => {
+  const profile = { salaryType: 'net', monthlyAmount: toKurus(54_060.7) };
+
+  expect(Math.abs(suggest({ profile }).grossSalary - toKurus(67_500))).toBeLessThanOrEqual(1);
+});
+
+test('suggests recurring earnings, and neither deductions nor one-off items', () => {
+  const recurringItems = [
+    createRecurringItem({ category: 'transport', amount: toKurus(2_000) }),
+    { ...createRecurringItem({ kind: 'deduction', category: 'advance' }), id: 2 },
+  ];
+
+  const suggestion = suggest({ recurringItems, items: [createItem(1, '2027-02')] });
+
+  expect(suggestion.regularExtrasAmount).toBe(toKurus(2_000));
+});
+
+test('leaves out a recurring item that has ended', () => {
+  const recurringItems = [{ ...createRecurringItem(), endMonth: '2027-01' }];
+
+  expect(suggest({ recurringItems }).regularExtrasAmount).toBe(0);
+});
+
+test('keeps a recurring item that the end month skips', () => {
+  const override = { ...createItemFields(), recurringItemId: 1, month: '2027-02', isSkipped: true };
+
+  const suggestion = suggest({ recurringItems: [createRecurringItem()], recurringItemOverrides: [override] });
+
+  expect(suggestion.regularExtrasAmount).toBe(toKurus(4_000));
+});
+
+test('counts a daily rate over every work day, whatever was logged', () => {
+  const recurringItems = [createRecurringItem({ category: 'meal', amount: toKurus(300), isDailyRate: true })];
+
+  const suggestion = suggest({ recurringItems, days: [createAbsenceDay('2027-02-02', 'leave')] });
+
+  expect(suggestion.regularExtrasAmount).toBe(toKurus(24 * 300));
+});
+
+test('grosses up an extra promised as net', () => {
+  const recurringItems = [createRecurringItem({ amount: toKurus(714.91), amountType: 'net' })];
+
+  expect(Math.abs(suggest({ recurringItems }).regularExtrasAmount - toKurus(1_000))).toBeLessThanOrEqual(2);
+});
