@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useLedger } from '../hooks/useLedger';
 import { useTranslator } from '../hooks/useTranslator';
 import { getYear } from '../payroll/dates';
-import { listTableYears } from '../payroll/taxTables';
+import { getEarliestTableYear, getLatestTableYear } from '../payroll/projectedTables';
 import type { YearSummary } from '../payroll/yearSummary';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
@@ -31,7 +31,7 @@ function useGapContent({ gap, year }: YearGapCardProps): GapContent {
   const { tables, records } = useLedger();
   const currentYear = getYear(useAppSelector(selectToday));
   const { employmentStart } = records.profile;
-  const firstTableYear = Math.min(...listTableYears(tables));
+  const firstTableYear = getEarliestTableYear(tables);
 
   if (gap === 'future') {
     return {
@@ -61,7 +61,7 @@ function useGapContent({ gap, year }: YearGapCardProps): GapContent {
     icon: 'cloud-download',
     title: t('common.refusals.missingTables', { year }),
     message: t('month.missingTablesHint'),
-    targetYear: Math.max(...listTableYears(tables)),
+    targetYear: getLatestTableYear(tables),
   };
 }
 

@@ -1,4 +1,5 @@
-import { type DateKey, getYear, shiftDate, shiftDateByMonths } from './dates';
+import { type DateKey, shiftDate, shiftDateByMonths } from './dates';
+import { measureServiceLength, splitServiceLength } from './serviceLength';
 import type { PayrollRecords, Profile } from './types';
 
 /** Leave days by completed years of service. Law 4857, Art. 53. */
@@ -37,8 +38,9 @@ function getAnniversary(startDate: DateKey, yearCount: number): DateKey {
 
 /** Counts the anniversaries of `startDate` up to and including `date`. */
 function countAnniversaries(startDate: DateKey, date: DateKey): number {
-  const yearCount = getYear(date) - getYear(startDate);
-  return Math.max(0, getAnniversary(startDate, yearCount) <= date ? yearCount : yearCount - 1);
+  return date > startDate
+    ? splitServiceLength(measureServiceLength(startDate, shiftDate(date, -1))).years
+    : 0;
 }
 
 export function findLeaveTier(completedYearCount: number): (typeof LEAVE_TIERS)[number] | undefined {
