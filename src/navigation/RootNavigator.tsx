@@ -16,6 +16,12 @@ import { ItemsScreen } from '../screens/items/ItemsScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { MonthResultScreen } from '../screens/monthResult/MonthResultScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PayslipCameraScreen } from '../screens/payslip/camera/PayslipCameraScreen';
+import { PayslipCheckScreen } from '../screens/payslip/PayslipCheckScreen';
+import { PayslipReadScreen } from '../screens/payslip/read/PayslipReadScreen';
+import { PayslipResultScreen } from '../screens/payslip/result/PayslipResultScreen';
+import { PayslipSavedScreen } from '../screens/payslip/result/PayslipSavedScreen';
+import { PayslipReviewScreen } from '../screens/payslip/review/PayslipReviewScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { OvertimeSettingsScreen } from '../screens/settings/OvertimeSettingsScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
@@ -58,6 +64,12 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="ItemForm" component={ItemFormScreen} />
             <Stack.Screen name="DateRange" component={DateRangeScreen} />
             <Stack.Screen name="MonthResult" component={MonthResultScreen} />
+            <Stack.Screen name="PayslipCheck" component={PayslipCheckScreen} />
+            <Stack.Screen name="PayslipCamera" component={PayslipCameraScreen} />
+            <Stack.Screen name="PayslipRead" component={PayslipReadScreen} />
+            <Stack.Screen name="PayslipReview" component={PayslipReviewScreen} />
+            <Stack.Screen name="PayslipResult" component={PayslipResultScreen} />
+            <Stack.Screen name="PayslipSaved" component={PayslipSavedScreen} />
             <Stack.Screen name="Forecast" component={ForecastScreen} />
             <Stack.Screen name="Severance" component={SeveranceScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />

@@ -6,7 +6,10 @@ import type { DateKey, MonthKey } from '../payroll/dates';
 import type { ItemKey } from '../payroll/items';
 import type { SalaryPeriod } from '../payroll/salaryHistory';
 import type { ItemKind } from '../payroll/types';
+import type { PayslipComparison, PayslipSource } from '../payslip/comparisonRecord';
+import type { ParsedPayslip } from '../payslip/types';
 import type { RuleName } from '../screens/settings/rules/ruleDefinitions';
+import type { PayslipFile } from '../services/payslipFile/readPayslipFile';
 
 export type TabParamList = {
   Month: undefined;
@@ -26,6 +29,12 @@ export type RootStackParamList = {
   Forecast: undefined;
   Severance: undefined;
   PayslipCheck: { month: MonthKey };
+  PayslipCamera: { month: MonthKey };
+  /** The screen deletes `file`. */
+  PayslipRead: { month: MonthKey; file: PayslipFile };
+  PayslipReview: { month: MonthKey; source: PayslipSource; payslip: ParsedPayslip };
+  PayslipResult: Pick<PayslipComparison, 'month' | 'source' | 'lines'>;
+  PayslipSaved: { comparison: PayslipComparison };
   Backup: undefined;
   BackupExport: undefined;
   BackupRestore: undefined;

@@ -71,6 +71,20 @@ export function getSlipAmounts(lines: ComparisonLine[]): SlipAmounts {
   return Object.fromEntries(listPrintedLines(lines).map(({ key, slipValue }) => [key, slipValue]));
 }
 
+/** Compares the payslip amounts of `lines` with `calculation` again. Without one, returns `lines` as they are. */
+export function refreshLines(
+  lines: ComparisonLine[],
+  calculation: MonthCalculation | undefined,
+): ComparisonLine[] {
+  return calculation === undefined ? lines : compareLines(calculation.result, getSlipAmounts(lines));
+}
+
+/** True when `calculation` no longer gives the app amounts that `lines` were compared with. */
+export function isOutdated(lines: ComparisonLine[], { result }: MonthCalculation): boolean {
+  const slip = getSlipAmounts(lines);
+  return listPrintedLines(lines).some(({ key, appValue }) => appValue !== getAppAmount(result, slip, key));
+}
+
 export function getVerdict(lines: ComparisonLine[]): Verdict {
   const netDifference = lines.find((line) => line.key === 'net')?.diff ?? 0;
   if (exceedsTolerance(netDifference)) {

@@ -56,9 +56,10 @@ function listMultiplierCandidates(app: MonthCalculation, slip: SlipAmounts, type
     targetKeys: ['overtimeTotal', ...TOTAL_KEYS],
     appValue: toHundredths(appMultiplier),
     probeDistance: toHundredths(1),
-    limits: { min: toHundredths(0.5), max: toHundredths(LIMITS.multiplier.max) },
+    limits: { min: toHundredths(1), max: toHundredths(LIMITS.multiplier.max) },
     roundings: [
-      { step: 25, rank: RANKS.customary },
+      // Workplaces differ most on holiday pay, so there a customary multiplier is plainer than unpaid hours.
+      { step: 25, rank: type === 'holiday' ? RANKS.exact : RANKS.customary },
       { step: 5, rank: RANKS.round },
     ],
     recalculate: (value) => changeRules(app, { [key]: value / 100 }),

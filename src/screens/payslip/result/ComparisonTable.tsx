@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useTranslator } from '../../../hooks/useTranslator';
+import { describeLineKey, describeLineKeys } from '../../../locales/describePayslipCheck';
+import type { PayslipCheck } from '../../../payslip/checkPayslip';
+import { exceedsTolerance, listPrintedLines, type PrintedLine } from '../../../payslip/comparison';
+import { createStyles } from '../../../theme/theme';
+import { RADII, SPACING } from '../../../theme/tokens';
+
+function ComparisonRow({ line, isOrigin }: { line: PrintedLine; isOrigin: boolean }): ReactNode {
+  const styles = useStyles();
+  const translator = useTranslator();
+  const { t, formatMoney } = translator;
+  const isDifferent = exceedsTolerance(line.diff);
+  const label = describeLineKey(translator, line.key);
+  const outcome = isDifferent ? formatMoney(line.diff, { showPlus: true }) : t('payslip.result.lineMatches');
+  const values = [
+    `${t('payslip.result.app')} ${formatMoney(line.appValue)}`,
+    `${t('payslip.result.slip')} ${formatMoney(line.slipValue)}`,
+  ];
+  const originLabels = isOrigin ? [t('payslip.result.origin')] : [];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[label, outcome, ...values, ...originLabels].join(', ')}
+      testID={`comparison-${line.key}`}
+      style={[styles.row, isDifferent && styles.different]}
+    >
+      <View style={styles.line}>
+        <Text weight="semibold" style={styles.label}>
+          {label}
+        </Text>
+        {isDifferent ? (
+          <Text weight="semibold" color="red" isNumeric>
+            {outcome}
+          </Text>
+        ) : (
+          <Icon name="checkmark-circle" color="green" />
+        )}
+      </View>
+      <View style={styles.line}>
+        {values.map((value) => (
+          <Text key={value} variant="caption" color="secondary" isNumeric style={styles.value}>
+            {value}
+          </Text>
+        ))}
+      </View>
+      {isOrigin && (
+        <View style={styles.line}>
+          <Badge color="orange" icon="bulb" label={t('payslip.result.origin')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ComparisonTable({ check }: { check: PayslipCheck }): ReactNode {
+  const styles = useStyles();
+  const translator = useTranslator();
+  const { t } = translator;
+  // A cut that is not printed is compared as part of the base pay, and an amount of zero needs no line.
+  const absentKeys = check.lines
+    .filter(({ key, slipValue, appValue }) => slipValue === null && appValue !== 0 && key !== 'absenceCut')
+    .map(({ key }) => key);
+  const absentNotes =
+    absentKeys.length === 0
+      ? []
+      : [t('payslip.result.absentLines', { lines: describeLineKeys(translator, absentKeys) })];
+  return (
+    <Section
+      title={t('payslip.result.lines')}
+      footnote={[...absentNotes, t('payslip.result.tolerance')].join('\n\n')}
+    >
+      <Card style={styles.card}>
+        {listPrintedLines(check.lines).map((line) => (
+          <ComparisonRow key={line.key} line={line} isOrigin={check.originKeys.includes(line.key)} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { padding: SPACING.xs, gap: 2 },
+  row: { gap: 2, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.button },
+  different: { backgroundColor: colors.red.tint },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  label: { flexGrow: 1, flexBasis: '50%' },
+  value: { minWidth: '48%', maxWidth: '100%' },
+}));

@@ -1,0 +1,78 @@
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { showToast } from '../../../components/toast';
+import { renderPayslipSummary } from '../../../export/payslipSummary';
+import { useLedger } from '../../../hooks/useLedger';
+import { useServices } from '../../../hooks/useServices';
+import { useTranslator } from '../../../hooks/useTranslator';
+import type { MonthKey } from '../../../payroll/dates';
+import { checkPayslip, createUnexplainedCheck } from '../../../payslip/checkPayslip';
+import { getSlipAmounts } from '../../../payslip/comparison';
+import type { ComparisonLine } from '../../../payslip/comparisonRecord';
+import { PayslipHeader } from '../PayslipHeader';
+import { ComparisonTable } from './ComparisonTable';
+import { VerdictCard } from './VerdictCard';
+
+interface ResultViewProps {
+  month: MonthKey;
+  /** Their payslip amounts are compared with the month's current calculation, if it has one. */
+  lines: ComparisonLine[];
+  /** Shown above the verdict. */
+  note?: string;
+  /** The button beside Share. */
+  action: ReactNode;
+}
+
+export function ResultView({ month, lines, note, action }: ResultViewProps): ReactNode {
+  const translator = useTranslator();
+  const { t } = translator;
+  const { exporter } = useServices();
+  const [isSharing, setIsSharing] = useState(false);
+  const calculation = useLedger().findCalculation(month);
+  const check = useMemo(
+    () => (calculation ? checkPayslip(calculation, getSlipAmounts(lines)) : createUnexplainedCheck(lines)),
+    [calculation, lines],
+  );
+
+  async function shareSummary(): Promise<void> {
+    setIsSharing(true);
+    try {
+      await exporter.sharePdf(
+        t('payslip.summary.fileName', { month }),
+        renderPayslipSummary(translator, month, check),
+      );
+    } catch {
+      showToast({ type: 'error', message: t('payslip.result.shareFailed') });
+    }
+    setIsSharing(false);
+  }
+
+  return (
+    <Screen
+      header={<PayslipHeader month={month} />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="tinted"
+            icon="share-outline"
+            label={t('common.share')}
+            isLoading={isSharing}
+            onPress={shareSummary}
+          />
+          {action}
+        </ButtonRow>
+      }
+    >
+      {note !== undefined && <Notice hue="blue" icon="time" message={note} />}
+      <VerdictCard check={check} month={month} />
+      {calculation?.state === 'estimated' && check.verdict.kind !== 'matches' && (
+        <Notice hue="blue" message={t('payslip.result.noEntries')} />
+      )}
+      <ComparisonTable check={check} />
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { FieldBox } from '../../../components/Field';
+import { Text } from '../../../components/Text';
+import { TextInput } from '../../../components/TextInput';
+import { useTranslator } from '../../../hooks/useTranslator';
+import type { TranslationKey } from '../../../locales/translator';
+import type { PayslipLineKey } from '../../../payslip/types';
+import { createStyles } from '../../../theme/theme';
+import { SPACING } from '../../../theme/tokens';
+import type { ReviewForm } from './useReviewForm';
+
+const HINT_KEYS: Partial<Record<PayslipLineKey, TranslationKey>> = {
+  absenceCut: 'payslip.review.hints.absenceCut',
+  cumulativeBaseEnd: 'payslip.review.hints.cumulativeBaseEnd',
+  incomeTax: 'payslip.review.hints.afterExemption',
+  stampDuty: 'payslip.review.hints.afterExemption',
+  otherDeductions: 'payslip.review.hints.otherDeductions',
+};
+
+interface LineFieldProps {
+  lineKey: PayslipLineKey;
+  label: string;
+  review: ReviewForm;
+}
+
+/** An amount field beside its label, so that a whole payslip can be checked at a glance. */
+export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslator();
+  const { field, fieldState } = useController({ control: review.form.control, name: lineKey });
+  const { ref, value, onChange } = field;
+  const [isFocused, setIsFocused] = useState(false);
+  const hintKey = HINT_KEYS[lineKey];
+  const error = fieldState.error?.message;
+
+  function changeText(text: string): void {
+    onChange(text);
+    review.confirmLine(lineKey);
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={styles.labels}>
+          <Text weight="semibold">{label}</Text>
+          {hintKey && (
+            <Text variant="caption" color="secondary">
+              {t(hintKey)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.input}>
+          <FieldBox isFocused={isFocused} isInvalid={error !== undefined}>
+            <Text aria-hidden color="secondary">
+              ₺
+            </Text>
+            <TextInput
+              ref={ref}
+              aria-label={label}
+              variant="body"
+              inputMode="decimal"
+              returnKeyType="done"
+              autoCorrect={false}
+              placeholder={t('payslip.review.absent')}
+              value={value}
+              onChangeText={changeText}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={styles.amount}
+            />
+          </FieldBox>
+        </View>
+      </View>
+      {error !== undefined && (
+        <Text role="alert" aria-live="polite" variant="caption" color="red">
+          {error}
+        </Text>
+      )}
+      {review.uncertainKeys.includes(lineKey) && (
+        <View style={styles.confirmation}>
+          <Badge color="orange" icon="help-circle" label={t('payslip.review.uncertain')} />
+          <Button
+            variant="tinted"
+            isCompact
+            icon="checkmark"
+            label={t('payslip.review.confirm')}
+            accessibilityLabel={t('payslip.review.confirmLine', { line: label })}
+            onPress={() => review.confirmLine(lineKey)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ hasLargeText }) => ({
+  field: { gap: 6, paddingVertical: 6 },
+  row: hasLargeText ? { gap: 6 } : { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  labels: hasLargeText ? {} : { flex: 1 },
+  input: hasLargeText ? {} : { width: 150 },
+  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  confirmation: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+}));
