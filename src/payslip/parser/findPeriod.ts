@@ -22,7 +22,7 @@ const MONTH_NAME_PATTERNS = MONTH_NAMES.map((names) => new RegExp(`^(?:${names})
 
 const NAME = `(?<month>${MONTH_NAMES.join('|')})`;
 const NUMBER = '(?<month>0?[1-9]|1[0-2])';
-const YEAR = '(?<year>20\\d\\d)';
+const YEAR = '(?<year>20[1-3]\\d)';
 const SEPARATOR = ' ?[-/.] ?';
 const NOT_AFTER_DAY = '(?<![\\d.,]|\\d ?[-/.] ?)';
 

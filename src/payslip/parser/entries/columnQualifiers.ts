@@ -53,15 +53,16 @@ export function findColumnQualifiers(run: Run, rows: Cell[][]): (Tags | undefine
   for (let rowIndex = run.rowIndex - 1; rowIndex >= lastRowIndex; rowIndex--) {
     const row = rows[rowIndex]!;
     const textAbove = row.filter(isTextCell).filter((cell) => measureOverlap(cell, columns) > 0);
-    if (textAbove.length === 0) {
-      continue;
-    }
     const isHeader = (cell: TextCell): boolean => {
       const next = row[row.indexOf(cell) + 1];
       return cell.left > run.left + cell.height && isQualifier(cell) && !(next && isAmountCell(next));
     };
     if (!textAbove.some(isHeader)) {
-      return [];
+      // A long label of an earlier row may come close to the numbers without ending the table.
+      if (textAbove.some((cell) => cell.right > firstNumber.left)) {
+        return [];
+      }
+      continue;
     }
     const headers = row
       .filter(isTextCell)

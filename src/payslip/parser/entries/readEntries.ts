@@ -7,6 +7,7 @@ import { findColumnLabels } from './columnLabels';
 import { findColumnQualifiers } from './columnQualifiers';
 import type { Entry } from './entry';
 import { findMergedCellTags, findSectionTags } from './groups';
+import { isSpecificLabel } from './headerStacks';
 import { splitIntoRuns, type Run } from './runs';
 
 /** Days, hours and rates are often printed with two decimals, like amounts. */
@@ -96,7 +97,7 @@ export function readEntries(rows: Cell[][], isOcr: boolean): Entry[] {
     ) {
       return [];
     }
-    if (!label || amounts.some((cell) => columnLabels.has(cell))) {
+    if (!label || amounts.flatMap((cell) => columnLabels.get(cell) ?? []).some(isSpecificLabel)) {
       return amounts.map((cell) => createEntry(cell, columnLabels.get(cell)));
     }
     return readRun(run, label, rows, runRows);

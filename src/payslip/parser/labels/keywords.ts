@@ -5,18 +5,19 @@
  */
 export const KEYWORDS = {
   // Subjects
-  sgk: 'sgk*, ssk*, sskm, sgkm, sek, sck, sigorta*, sig, sgdp, sosyal güv*, sos güv*, sosyal sig*, destek prim*, prime, pek, spek, social sec*, ssi',
+  sgk: 'sgk*, ssk*, sskm, sgkm, sek, sck, sigorta*, sig, sgdp, sosyal güv*, sos güv*, sosyal sig*, destek prim*, prime, prime esas*, primine esas*, sigortaya esas*, pek, spek, social sec*, ssi',
   unemployment: 'işsizlik*, işsiz*, işs, işsz*, iş sig, unemploy*',
-  tax: 'vergi*, verg, ver, vrg, gv, gvm, kgvm, vm, gel v, gelir v, stopaj*, tax',
+  tax: 'vergi*, verg, ver, vrg, gv, gvm, kgvm, vm, gel v, gelir v, vergiye esas*, vergisine esas*, stopaj*, tax',
   income: 'gelir*, gel, gv, gvm, gel v, gelir v, income',
   stamp: 'damga*, dam, dmg, dv, dvm, d ver*, stamp',
 
   // Roles of an amount within a subject
-  base: 'matrah*, matr*, mtr*, mat, m, sskm, sgkm, gvm, kgvm, dvm, vm, pek, spek, esas kazan*, prime esas*, vergiye esas*, tabi, base, taxable',
+  base: 'matrah*, matr*, mtr*, mat, m, sskm, sgkm, gvm, kgvm, dvm, vm, pek, spek, esas, esas kazan*, prime esas*, primine esas*, sigortaya esas*, vergiye esas*, vergisine esas*, tabi, base, taxable',
   worker: 'işçi*, çi, şahıs*, çalışan*, personel*, sigortalı*, employee*',
-  employer: 'işveren*, işv*, iş veren*, kurum*, employer*, maliyet*, cost, teşvik*, hazine*, devlet*',
+  employer: 'işveren*, işv*, iş veren*, kurum*, employer*, maliyet*, cost, hazine*, devlet*',
+  incentive: 'teşvik*',
   share: 'pay, payı, hisse*, share',
-  exemption: 'istisna*, ist, istis*, muaf*, terkin*, mahsup*, exempt*',
+  exemption: 'istisna*, ist, istis*, muaf*, terkin*, mahsup edil*, exempt*',
   minWage: 'asgari*, asg*, aü, minimum wage',
   livingAllowance: 'agi, asgari geçim*, asg geç*',
   allowance: 'indirim*, ind, engelli*, sakatlık*',
@@ -46,7 +47,7 @@ export const KEYWORDS = {
     'hafta tat*, hafta sonu*, h tatil*, h sonu, ht, genel tat*, g tatil*, resmi tat*, r tatil*, rt, tatil*, bayram*, ubgt, pazar, ücretli izin*, ücretli rapor*, yıllık izin*, yıllık ücretli izin*, senelik izin*, izin*, mazeret*, annual leave',
   work: 'çalışma*, çal, çalış',
   shift: 'mesai*, mes',
-  overtime: 'fazla*, zamlı, faz, fzl, fm, f mes*, f çalışma*, overtime',
+  overtime: 'fazla*, zamlı, bayram rt, faz, fzl, fm, f mes*, f çalışma*, overtime',
   extra:
     'ikramiye*, yemek*, yol, ulaşım*, yardım*, yard, harçlı*, yakacak*, çocuk*, aile*, tazminat*, zam, zammı, bonus*, komisyon*, ödül*, ödeneği, erzak*, giyim*, ayni, huzur*, performans*, meal, transport*',
   premium: 'prim, primi, primler*, prm, premium*',

@@ -52,6 +52,7 @@ export const SUBJECT_TAGS: Tag[] = [...CONTRIBUTION, 'tax', 'stamp'];
 /** The first rule that a label satisfies gives its concept. */
 export const LABEL_RULES: LabelRule[] = [
   { concept: 'ignored', all: [['identifier', 'employer', 'person']] },
+  { concept: 'ignored', all: ['incentive', SUBJECT_TAGS] },
   { concept: 'rounding', all: ['rounding'] },
 
   // Bases

@@ -37,10 +37,13 @@ export function resolveContributions(entries: Entry[], { figures }: Statute): Co
     unlabelledShares,
   );
   // A label such as `SGK + İşsizlik` reads as the unemployment share.
-  const sgkWorker =
-    separate && (separate.isConfirmed || (!separate.isAmbiguous && workerReadings.length > 1))
-      ? separate
-      : chooseReading(workerReadings, listShares(mergedRate), listAmounts(entries, 'unemployment'));
+  const unemploymentAmounts = listAmounts(entries, 'unemployment');
+  const isSeparate =
+    separate?.isConfirmed ||
+    unemploymentAmounts.some((amount) => matchesAny(amount, listShares(unemploymentRate)));
+  const sgkWorker = isSeparate
+    ? separate
+    : chooseReading(workerReadings, listShares(mergedRate), unemploymentAmounts);
 
   const unemploymentReadings = listReadings(entries, 'unemployment').filter(
     ({ amount }) => amount === 0 || amount !== sgkWorker?.amount,

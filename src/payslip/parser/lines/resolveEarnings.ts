@@ -39,7 +39,9 @@ function listLineReadings(entries: Entry[], totalConcept: Concept, partConcept: 
   // `Normal Kazanç` is the whole base pay on some payslips, and one of its parts on others.
   return [
     ...totals.map((total) => ({ ...total, isConfirmed: matchesAny(total.amount, [partSum.amount]) })),
-    ...listGuesses([partSum.amount, totals[0]!.amount + partSum.amount]),
+    ...listGuesses([totals[0]!.amount + partSum.amount]),
+    // The parts replace a total only when it may be misread.
+    ...listGuesses(entries.some((entry) => entry.isOcr) ? [partSum.amount] : []),
   ];
 }
 
@@ -85,7 +87,7 @@ export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined)
   // An unknown label may be a misread part of either line, so a sum of parts stays unconfirmed.
   const looseBalance = findBalance(listSubsetSums([...extras, ...listAmounts(entries, 'unknown')]));
   const { basePay, overtimeTotal, absenceCut } = looseBalance ?? {
-    basePay: baseReadings[0],
+    basePay: baseOptions.find(({ amount }) => baseReadings.length > 0 || amount !== grossTotal),
     overtimeTotal: overtimeReadings[0],
     absenceCut: cut && { ...cut, isAmbiguous: true },
   };

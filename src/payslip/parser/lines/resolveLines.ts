@@ -13,7 +13,7 @@ import {
 } from './readings';
 import { resolveContributions } from './resolveContributions';
 import { resolveEarnings } from './resolveEarnings';
-import { resolveNetPay } from './resolveNetPay';
+import { resolveNetPay, type NetPay } from './resolveNetPay';
 import { resolveCumulativeBase, resolveTaxBase } from './resolveTaxBases';
 import { findStatute, type Statute } from './statute';
 import {
@@ -21,7 +21,6 @@ import {
   listFullIncomeTaxes,
   listIncomeTaxOptions,
   listStampDutyOptions,
-  type TaxOption,
 } from './taxOptions';
 
 type Readings = Partial<Record<PayslipLineKey, Reading>>;
@@ -31,7 +30,7 @@ const MIN_STRAY_AMOUNT_COUNT = 3;
 const MIN_WORKER_RATE = 0.07;
 const MAX_WORKER_RATE = 0.16;
 
-/** Beyond these shares of the gross total, an unconfirmed amount more likely belongs to another label. */
+/** Beyond these shares of the gross total, an amount may belong to another label, even if the sums hold. */
 const PLAUSIBLE_SHARES: Partial<Record<PayslipLineKey, [min: number, max: number]>> = {
   basePay: [0.02, 30],
   overtimeTotal: [0, 0.9],
@@ -42,18 +41,22 @@ const PLAUSIBLE_SHARES: Partial<Record<PayslipLineKey, [min: number, max: number
   incomeTax: [0, 0.42],
   taxBeforeExemption: [0, 0.42],
   minWageTaxExemption: [0, 0.27],
-  stampDuty: [0, 0.03],
-  net: [0.02, 1.2],
+  stampDuty: [0, 0.012],
+  otherDeductions: [0, 0.5],
+  net: [0.15, 1.2],
 };
 
 /** The tax before the exemption, the exemption and the payable tax confirm each other. */
 function resolveExemption(
   entries: Entry[],
   statute: Statute,
-  incomeTax: TaxOption | undefined,
+  { incomeTax, isWithholdingConfirmed }: NetPay,
   fullTaxes: Kurus[],
 ): Pick<Readings, 'taxBeforeExemption' | 'minWageTaxExemption'> {
   const payable = incomeTax?.amount ?? 0;
+  // A payable tax that was derived from the other two proves nothing about them.
+  const isPayableIndependent = incomeTax?.amountBeforeExemption === undefined || isWithholdingConfirmed;
+  const knownPayable = incomeTax && isPayableIndependent ? payable : NaN;
   const exemptions = findExemptions(entries, statute).tax;
   const labelledReadings = listReadings(entries, 'taxBeforeExemption');
   const plainReadings = listReadings(entries, 'plainIncomeTax').filter(
@@ -62,9 +65,11 @@ function resolveExemption(
   const subtractedReadings = listGuesses([incomeTax?.amountBeforeExemption ?? 0]);
   const taxBeforeExemption = chooseReading(
     labelledReadings.length > 0 ? labelledReadings : [...plainReadings, ...subtractedReadings],
-    [...fullTaxes, ...exemptions.map(({ amount }) => payable + amount)],
+    [...fullTaxes, ...exemptions.map(({ amount }) => knownPayable + amount)],
   );
-  const differences = [taxBeforeExemption?.amount ?? 0, ...fullTaxes].map((fullTax) => fullTax - payable);
+  const differences = [taxBeforeExemption?.amount ?? 0, ...fullTaxes].map(
+    (fullTax) => fullTax - knownPayable,
+  );
   return {
     taxBeforeExemption,
     minWageTaxExemption: chooseReading(exemptions, [...differences, ...statute.taxExemptions]),
@@ -98,12 +103,10 @@ function toParsedLines(entries: Entry[], readings: Readings): ParsedPayslip['lin
   for (const key of PAYSLIP_LINE_KEYS) {
     const reading = readings[key];
     if (reading) {
-      const isClear =
-        trustsLabels && !reading.isAmbiguous && isPlausible(key, reading.amount, readings.grossTotal?.amount);
-      lines[key] = {
-        amount: reading.amount,
-        isUncertain: !isClear && !(trustsArithmetic && reading.isConfirmed),
-      };
+      const isInRange = isPlausible(key, reading.amount, readings.grossTotal?.amount);
+      const isClear = trustsLabels && !reading.isAmbiguous && isInRange;
+      const isProven = trustsArithmetic && reading.isConfirmed && (isInRange || !isOcr);
+      lines[key] = { amount: reading.amount, isUncertain: !isClear && !isProven };
     }
   }
   return lines;
@@ -125,7 +128,7 @@ export function resolveLines(
   });
   const { grossTotal, incomeTax, isWithholdingConfirmed } = netPay;
   const earnings = resolveEarnings(entries, grossTotal?.amount);
-  const exemption = resolveExemption(entries, statute, incomeTax, fullTaxes);
+  const exemption = resolveExemption(entries, statute, netPay, fullTaxes);
 
   const exemptions = exemption.minWageTaxExemption
     ? [exemption.minWageTaxExemption.amount]

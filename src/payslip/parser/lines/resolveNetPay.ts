@@ -14,8 +14,10 @@ import {
 import type { Contributions } from './resolveContributions';
 import type { TaxOption } from './taxOptions';
 
-/** A misprint below this share of an exemption still shows whether the exemption was deducted. */
+/** A misprint below this share of an exemption or a deduction still shows whether it was applied. */
 const MAX_DECISIVE_ERROR_SHARE = 0.45;
+
+const MAX_ASSUMPTION_COUNT = 2;
 
 /** One choice for each statutory deduction. An absent line counts as zero. */
 interface Withholding {
@@ -128,21 +130,31 @@ function findBalance(
       netOptions.flatMap((net) => {
         const gap = grossTotal.amount - withholding.total - net.amount;
         const explanation = explanations.get(gap) ?? explanations.get(gap - 1) ?? explanations.get(gap + 1);
-        const isGuessed = !grosses.includes(grossTotal) || !nets.includes(net);
-        const isValid = explanation && withholding.total > 0 && !(isGuessed && explanation.rank > 1);
+        const guessCount = Number(!grosses.includes(grossTotal)) + Number(!nets.includes(net));
+        // Without the contributions, the tax base would pass for the gross total.
+        const maxAssumptionCount = contributions.sgkWorker ? MAX_ASSUMPTION_COUNT : 0;
+        const isValid =
+          explanation &&
+          withholding.total > 0 &&
+          (guessCount === 0 || guessCount + explanation.rank <= maxAssumptionCount);
         return isValid ? { ...withholding, ...explanation, grossTotal, net } : [];
       }),
     ),
   );
   const balance = findMinimum(balances, ({ rank }) => rank);
-  return (
-    balance && {
-      ...balance,
-      grossTotal: confirmReading(balance.grossTotal, true),
-      net: confirmReading(balance.net, true),
-      isWithholdingConfirmed: true,
-    }
-  );
+  if (!balance) {
+    return undefined;
+  }
+  // Two unknown lines can be a deduction and the amount paid after it, or two payments.
+  const hasRivalNet =
+    listAmounts(entries, 'net').length === 0 &&
+    balances.some(({ net, rank }) => rank < 2 && net.amount !== balance.net.amount);
+  return {
+    ...balance,
+    grossTotal: confirmReading(balance.grossTotal, true),
+    net: { ...balance.net, isConfirmed: !hasRivalNet, isAmbiguous: hasRivalNet },
+    isWithholdingConfirmed: true,
+  };
 }
 
 /** Keeps the options that follow from the printed base, or else those that need no assumption. */
@@ -212,7 +224,10 @@ export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPa
     incomeTax: flagCloseCall(nearest.incomeTax, incomeTaxOptions, measureError(nearest)),
     stampDuty: flagCloseCall(nearest.stampDuty, stampDutyOptions, measureError(nearest)),
     otherDeductions,
-    net,
+    net:
+      net && nets.length === 1 && measureError(nearest) < otherAmount * MAX_DECISIVE_ERROR_SHARE
+        ? { ...net, isAmbiguous: false }
+        : net,
     isWithholdingConfirmed: false,
   };
 }

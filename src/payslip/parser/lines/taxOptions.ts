@@ -31,6 +31,11 @@ function listOptions(evidence: TaxEvidence): TaxOption[] {
     exemptions.map((exemption) => ({
       ...reading,
       amount: Math.max(reading.amount - exemption, 0),
+      // A misread exemption would cancel out of `results`, so it must be the statutory one.
+      isConfirmed:
+        printedExemptions.length > 0 &&
+        matchesAny(reading.amount, fullTaxes) &&
+        matchesAny(exemption, statutoryExemptions),
       amountBeforeExemption: reading.amount,
       isSpeculative: printedExemptions.length === 0,
     }));
@@ -39,17 +44,16 @@ function listOptions(evidence: TaxEvidence): TaxOption[] {
   const isPlainPayable = beforeExemption.length > 0 && beforeExemption[0]?.amount !== printed[0]?.amount;
   const isPayablePrinted =
     printed.some((reading) => !reading.isAmbiguous) && (payable.length > 0 || isPlainPayable);
-  const options = [
-    ...printed,
+  const guesses = listGuesses(evidence.unlabelledAmounts.filter((amount) => matchesAny(amount, results)));
+  const checkResult = (reading: Reading): TaxOption => ({
+    ...reading,
+    isConfirmed: matchesAny(reading.amount, results),
+  });
+  return [
+    ...printed.map(checkResult),
     ...(isPayablePrinted ? [] : [...printed, ...beforeExemption].flatMap(subtractExemptions)),
-    ...(printed.length > 0
-      ? []
-      : listGuesses(evidence.unlabelledAmounts.filter((amount) => matchesAny(amount, results)))),
+    ...(printed.length > 0 ? [] : guesses.map(checkResult)),
   ];
-  return options.map((option: TaxOption) => ({
-    ...option,
-    isConfirmed: !option.isSpeculative && matchesAny(option.amount, results),
-  }));
 }
 
 /** Returns the printed exemptions, with one that covers both taxes split by the statutory stamp exemption. */
