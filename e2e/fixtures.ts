@@ -15,6 +15,8 @@ export const test = baseTest.extend({
           return route.abort();
         },
       );
+      // A dev server's hot reload would restart the app in the middle of a flow.
+      await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
       page.on('pageerror', (error) => pageErrors.push(error.message));
       await runTest();
       expect(externalUrls).toEqual([]);
