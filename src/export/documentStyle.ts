@@ -120,7 +120,9 @@ export const DOCUMENT_STYLE = html`<style>
   .number {
     text-align: right;
   }
+  .dense th,
   .dense td {
+    padding: 3pt 4pt;
     font-size: 8pt;
   }
   tr.total td {

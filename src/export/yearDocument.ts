@@ -1,4 +1,4 @@
-import type { Translator } from '../locales/translator';
+import type { TranslationKey, Translator } from '../locales/translator';
 import { type PayTotals, summarizeYear, type YearSummary } from '../payroll/yearSummary';
 import type { ExportContext } from './exportContext';
 import { html, type Html } from './html';
@@ -13,11 +13,10 @@ import {
 import { renderTotalsTiles } from './totalsTiles';
 import { ATTENDANCE_COLUMNS, DEDUCTION_COLUMNS, EARNING_COLUMNS, type YearColumn } from './yearColumns';
 
-const TABLES = [
-  { headingKey: 'payroll.sections.earnings', columns: EARNING_COLUMNS },
+const TABLES: { headingKey: TranslationKey; columns: YearColumn[] }[] = [
+  { headingKey: 'export.earningsTable', columns: [...ATTENDANCE_COLUMNS, ...EARNING_COLUMNS] },
   { headingKey: 'export.deductionsTable', columns: DEDUCTION_COLUMNS },
-  { headingKey: 'export.timesheet', columns: ATTENDANCE_COLUMNS },
-] as const;
+];
 
 function renderYearTable(translator: Translator, summary: YearSummary, columns: YearColumn[]): Html {
   const { t, formatMoney, formatNumber, formatMonthName } = translator;
@@ -25,7 +24,7 @@ function renderYearTable(translator: Translator, summary: YearSummary, columns: 
     columns.map(({ key, isAmount }) => (isAmount ? formatMoney(totals[key]) : formatNumber(totals[key])));
   const monthRows = summary.months.map(({ month, state, totals }): TableRow => ({
     cells: [
-      html`${formatMonthName(month)} <small>${t(`payroll.monthStates.${state}`)}</small>`,
+      html`${formatMonthName(month)} <small>· ${t(`payroll.monthStates.${state}`)}</small>`,
       ...formatTotals(totals),
     ],
     emphasis: state === 'estimated' ? 'muted' : 'normal',

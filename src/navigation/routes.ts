@@ -26,6 +26,7 @@ export type RootStackParamList = {
   Items: { month: MonthKey };
   ItemForm: { month: MonthKey; kind: ItemKind; editedItem?: ItemKey };
   MonthResult: { month: MonthKey };
+  Export: { month: MonthKey } | { year: number };
   Forecast: undefined;
   Severance: undefined;
   PayslipCheck: { month: MonthKey };

@@ -17,6 +17,7 @@ export const exportMessages: typeof turkishExportMessages = {
   yearTitle: 'Pay summary for %{year}',
   breakdown: 'Breakdown',
   timesheet: 'Timesheet',
+  earningsTable: 'Attendance and earnings',
   deductionsTable: 'Deductions and take-home pay',
   monthStates: {
     closed: 'Closed month',

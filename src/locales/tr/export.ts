@@ -15,6 +15,7 @@ export const exportMessages = {
   yearTitle: '%{year} maaş özeti',
   breakdown: 'Maaş hesabı',
   timesheet: 'Puantaj',
+  earningsTable: 'Çalışma ve kazançlar',
   deductionsTable: 'Kesintiler ve ele geçen',
   monthStates: {
     closed: 'Kapatılmış ay',
