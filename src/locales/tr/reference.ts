@@ -1,5 +1,5 @@
 export const reference = {
-  title: '%{year} bilgileri',
+  title: 'Bilgiler %{year}',
   topic: 'Konu',
   topics: { leave: 'İzin', tax: 'Vergi', wages: 'Ücret', holidays: 'Tatiller' },
   source: 'Kaynak: %{source}',
