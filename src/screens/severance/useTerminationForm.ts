@@ -96,7 +96,6 @@ export function useTerminationForm(): TerminationForm {
   const { dirtyFields } = form.formState;
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   const { endDate } = values;
-  const suggestion = useMemo(() => findSuggestion(ledger, endDate), [ledger, endDate]);
 
   function changeEndDate(nextEndDate: DateKey): void {
     form.setValue('endDate', nextEndDate);
@@ -115,7 +114,7 @@ export function useTerminationForm(): TerminationForm {
     endDate,
     endDateError: describeEndDateError(translator, ledger, endDate),
     changeEndDate,
-    suggestion,
+    suggestion: findSuggestion(ledger, endDate),
     editedFields: dirtyFields,
     termination: input && calculateTermination(ledger, input),
   };
