@@ -74,6 +74,7 @@ export const dateRange: typeof turkishDateRange = {
   weeks: { one: '%{count} week', other: '%{count} weeks' },
   marked: { one: '%{count} day will be marked', other: '%{count} days will be marked' },
   skipped: { one: '%{count} day will be skipped', other: '%{count} days will be skipped' },
+  secondDayOff: '%{weekday} is a work day in law, so it uses leave',
   skippedHint: 'Rest days and public holidays use no leave',
   replaced: { one: '%{count} entry will be replaced', other: '%{count} entries will be replaced' },
   replacedHint: 'Your notes are kept',

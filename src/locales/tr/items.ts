@@ -71,6 +71,7 @@ export const dateRange = {
   weeks: { one: '%{count} hafta', other: '%{count} hafta' },
   marked: { one: '%{count} gün işaretlenecek', other: '%{count} gün işaretlenecek' },
   skipped: { one: '%{count} gün atlanacak', other: '%{count} gün atlanacak' },
+  secondDayOff: '%{weekday} kanunen iş günü sayılır ve izinden düşer',
   skippedHint: 'Hafta tatili ve resmî tatiller izinden düşmez',
   replaced: { one: '%{count} günün kaydı değişecek', other: '%{count} günün kaydı değişecek' },
   replacedHint: 'Notların korunur',

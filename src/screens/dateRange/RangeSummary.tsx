@@ -6,6 +6,8 @@ import { NetEffectRow } from '../../components/NetEffectRow';
 import { Notice } from '../../components/Notice';
 import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
+import { isScheduledWorkDay } from '../../payroll/attendance';
+import { getWeekday } from '../../payroll/dates';
 import { calculateRangeEffect } from '../../payroll/netEffect';
 import type { DayRange, DayRangePlan } from '../../records/dayRangeChanges';
 import { DAY_STATUS_APPEARANCES } from '../../theme/payrollAppearance';
@@ -18,17 +20,26 @@ export function RangeSummary({
   plan: DayRangePlan;
 }): ReactNode {
   const ledger = useLedger();
-  const { t } = useTranslator();
+  const { t, formatWeekday } = useTranslator();
   const { entries, skippedDates, replacedEntries } = plan;
   if (entries.length === 0) {
     return <Notice message={t('dateRange.onlyDaysOff')} />;
   }
+  // The second day off of a five-day week is a work day in law, so it uses leave.
+  const secondDayOff =
+    status === 'leave'
+      ? entries.find(({ date }) => !isScheduledWorkDay(ledger.records.profile, ledger.tables, date))
+      : undefined;
   return (
     <>
       <ListCard>
         <ListRow
           {...DAY_STATUS_APPEARANCES[status]}
           title={t('dateRange.marked', { count: entries.length })}
+          subtitle={
+            secondDayOff &&
+            t('dateRange.secondDayOff', { weekday: formatWeekday(getWeekday(secondDayOff.date)) })
+          }
         />
         {skippedDates.length > 0 && (
           <ListRow

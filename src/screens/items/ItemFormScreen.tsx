@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -27,7 +28,7 @@ import { useItemForm } from './useItemForm';
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
   const { month, kind, editedItem } = route.params;
   const translator = useTranslator();
-  const { t, formatMonth } = translator;
+  const { t, formatMonth, formatMonthName } = translator;
   // Read once, so that the form does not change while it closes after a save or a delete.
   const [records] = useState(useLedger().records);
   const occurrence =
@@ -69,7 +70,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
       header={
         <ScreenHeader
           title={t(occurrence ? `items.edit.${kind}` : `items.add.${kind}`)}
-          actions={deleteButton}
+          actions={occurrence ? deleteButton : <Badge color="indigo" label={formatMonthName(month)} />}
         />
       }
       footer={<Button label={t(isSkipped ? 'items.unskip' : 'common.save')} onPress={saveItem} />}
