@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
 
 import { OvertimeFields } from '../../components/profile/OvertimeFields';
 import { OVERTIME_FIELD_NAMES } from '../../forms/profileSchemas';
 import { useTranslator } from '../../hooks/useTranslator';
-import { type OnboardingValues, useDraftLedger } from './onboardingForm';
+import { useDraftLedger } from './onboardingForm';
 import { StepLayout } from './StepLayout';
-import type { StepProps } from './steps';
+import { useAdvanceStep } from './useAdvanceStep';
 
-export function OvertimeStep({ navigation }: StepProps): ReactNode {
+export function OvertimeStep(): ReactNode {
   const { t } = useTranslator();
-  const { trigger } = useFormContext<OnboardingValues>();
+  const advanceStep = useAdvanceStep(OVERTIME_FIELD_NAMES, 'DetailsStep');
   const ledger = useDraftLedger();
-
-  async function continueIfValid(): Promise<void> {
-    if (await trigger(OVERTIME_FIELD_NAMES, { shouldFocus: true })) {
-      navigation.navigate('DetailsStep');
-    }
-  }
 
   return (
     <StepLayout
       step="OvertimeStep"
       title={t('onboarding.overtime.title')}
       description={t('onboarding.overtime.description')}
-      onContinue={continueIfValid}
+      onContinue={advanceStep}
     >
       {ledger && <OvertimeFields ledger={ledger} />}
     </StepLayout>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
 
 import { Card } from '../../components/Card';
 import { MinWageNotice } from '../../components/profile/MinWageNotice';
@@ -12,31 +11,25 @@ import { getYear } from '../../payroll/dates';
 import { calculateSampleMonth, getSampleMonthKey } from '../../payroll/sampleMonth';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentMonth, selectTaxTables } from '../../store/selectors';
-import { type OnboardingValues, useDraftLedger } from './onboardingForm';
+import { useDraftLedger } from './onboardingForm';
 import { StepLayout } from './StepLayout';
-import type { StepProps } from './steps';
+import { useAdvanceStep } from './useAdvanceStep';
 
-export function SalaryStep({ navigation }: StepProps): ReactNode {
+export function SalaryStep(): ReactNode {
   const { t } = useTranslator();
-  const { trigger } = useFormContext<OnboardingValues>();
+  const advanceStep = useAdvanceStep(['monthlyAmount', 'employmentStart'], 'OvertimeStep');
   const currentMonth = useAppSelector(selectCurrentMonth);
   const tables = useAppSelector(selectTaxTables);
   const ledger = useDraftLedger();
   const month = ledger === undefined ? currentMonth : getSampleMonthKey(ledger, currentMonth);
   const sample = ledger && calculateSampleMonth(ledger, month);
 
-  async function continueIfValid(): Promise<void> {
-    if (await trigger(['monthlyAmount', 'employmentStart'], { shouldFocus: true })) {
-      navigation.navigate('OvertimeStep');
-    }
-  }
-
   return (
     <StepLayout
       step="SalaryStep"
       title={t('onboarding.salary.title')}
       description={t('onboarding.salary.description')}
-      onContinue={continueIfValid}
+      onContinue={advanceStep}
     >
       {tables[getYear(month)] === undefined ? (
         <MissingTablesNotice month={month} />

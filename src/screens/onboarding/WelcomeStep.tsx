@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useTranslator } from '../../hooks/useTranslator';
 import { OVERTIME_APPEARANCE } from '../../theme/payrollAppearance';
 import { RADII, SPACING } from '../../theme/tokens';
-import type { StepProps } from './steps';
+import type { OnboardingParamList } from './steps';
 
 const BENEFITS = [
   { key: 'calendar', ...OVERTIME_APPEARANCE },
@@ -19,7 +20,7 @@ const BENEFITS = [
   { key: 'privacy', icon: 'lock-closed', hue: 'green' },
 ] as const;
 
-export function WelcomeStep({ navigation }: StepProps): ReactNode {
+export function WelcomeStep({ navigation }: NativeStackScreenProps<OnboardingParamList>): ReactNode {
   const { t } = useTranslator();
   const rootNavigation = useNavigation();
   const { isRestoring, restorePurchases } = useRestorePurchases();

@@ -6,18 +6,16 @@ import { ListRow } from '../../components/ListRow';
 import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
 import { getSalary, MULTIPLIER_KEYS } from '../../payroll/profile';
-import { getSampleMonthKey } from '../../payroll/sampleMonth';
 import { OVERTIME_TYPES } from '../../payroll/types';
-import { useAppSelector } from '../../store/hooks';
-import { selectCurrentMonth } from '../../store/selectors';
 import { OVERTIME_APPEARANCE } from '../../theme/payrollAppearance';
+import { useEmployedMonth } from './useEmployedMonth';
 
 export function PayrollSettingsCard(): ReactNode {
   const navigation = useNavigation();
   const { t, formatMoney, formatNumber, formatDate, formatHours } = useTranslator();
   const ledger = useLedger();
   const { profile, openingTaxBases } = ledger.records;
-  const salary = getSalary(ledger.records, getSampleMonthKey(ledger, useAppSelector(selectCurrentMonth)));
+  const salary = getSalary(ledger.records, useEmployedMonth());
   const multipliers = OVERTIME_TYPES.map((type) => `×${formatNumber(profile[MULTIPLIER_KEYS[type]])}`);
   return (
     <ListCard>

@@ -16,13 +16,11 @@ import { useSaveAndClose } from '../../../hooks/useSaveAndClose';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { convertPercentToRate, convertRateToPercent } from '../../../payroll/money';
 import { createExampleContext } from '../../../payroll/ruleExamples';
-import { getSampleMonthKey } from '../../../payroll/sampleMonth';
 import { LIMITS } from '../../../records/fieldSchemas';
 import { updateProfile } from '../../../records/profileChanges';
-import { useAppSelector } from '../../../store/hooks';
-import { selectCurrentMonth } from '../../../store/selectors';
 import { ClosedMonthsNotice } from '../ClosedMonthsNotice';
 import { FormScreen } from '../FormScreen';
+import { useEmployedMonth } from '../useEmployedMonth';
 import { PENSION_APPEARANCE } from './ruleDefinitions';
 import { RuleExplanation } from './RuleExplanation';
 
@@ -36,7 +34,7 @@ export function PensionRateScreen(): ReactNode {
   const translator = useTranslator();
   const { t, formatMoney, formatNumber, formatPercent } = translator;
   const ledger = useLedger();
-  const month = getSampleMonthKey(ledger, useAppSelector(selectCurrentMonth));
+  const month = useEmployedMonth();
   const formatRateInput = (rate: number): string => formatNumber(convertRateToPercent(rate));
   const schema = z.object({
     pensionRate: createDecimalField(translator, PERCENT_LIMITS).transform(convertPercentToRate),

@@ -9,12 +9,10 @@ import { useSaveAndClose } from '../../../hooks/useSaveAndClose';
 import { useTranslator } from '../../../hooks/useTranslator';
 import type { ScreenProps } from '../../../navigation/routes';
 import { createExampleContext } from '../../../payroll/ruleExamples';
-import { getSampleMonthKey } from '../../../payroll/sampleMonth';
 import { updateProfile } from '../../../records/profileChanges';
-import { useAppSelector } from '../../../store/hooks';
-import { selectCurrentMonth } from '../../../store/selectors';
 import { ClosedMonthsNotice } from '../ClosedMonthsNotice';
 import { FormScreen } from '../FormScreen';
+import { useEmployedMonth } from '../useEmployedMonth';
 import { formatRuleValue, RULE_DEFINITIONS } from './ruleDefinitions';
 import { RuleExplanation } from './RuleExplanation';
 
@@ -25,7 +23,7 @@ export function WorkplaceRuleScreen({ route }: ScreenProps<'WorkplaceRule'>): Re
   const translator = useTranslator();
   const { t } = translator;
   const ledger = useLedger();
-  const month = getSampleMonthKey(ledger, useAppSelector(selectCurrentMonth));
+  const month = useEmployedMonth();
   const savedValue = ledger.records.profile[name];
   const [selectedValue, setSelectedValue] = useState(savedValue);
   const saveAndClose = useSaveAndClose(selectedValue !== savedValue);

@@ -14,13 +14,11 @@ import { useTranslator } from '../../../hooks/useTranslator';
 import type { ScreenProps } from '../../../navigation/routes';
 import { type MonthKey, shiftMonth } from '../../../payroll/dates';
 import { getSalaryPeriod } from '../../../payroll/salaryHistory';
-import { getSampleMonthKey } from '../../../payroll/sampleMonth';
 import type { Salary } from '../../../payroll/types';
 import { deleteSalaryChange, saveSalaryChange, updateProfile } from '../../../records/profileChanges';
 import type { RecordsChange } from '../../../records/records';
-import { useAppSelector } from '../../../store/hooks';
-import { selectCurrentMonth } from '../../../store/selectors';
 import { FormScreen } from '../FormScreen';
+import { useEmployedMonth } from '../useEmployedMonth';
 import { SalaryChangePreview } from './SalaryChangePreview';
 
 const REASONS = [
@@ -33,7 +31,7 @@ export function SalaryFormScreen({ route }: ScreenProps<'SalaryForm'>): ReactNod
   const translator = useTranslator();
   const { t, formatAmountInput } = translator;
   const ledger = useLedger();
-  const currentMonth = getSampleMonthKey(ledger, useAppSelector(selectCurrentMonth));
+  const currentMonth = useEmployedMonth();
   const isHistoryEntry = route.params !== undefined;
   const [period] = useState(route.params?.period ?? getSalaryPeriod(ledger.records, currentMonth));
   const earliestMonth = shiftMonth(ledger.hireMonth, 1);

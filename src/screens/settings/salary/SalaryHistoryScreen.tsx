@@ -14,10 +14,8 @@ import { useTranslator } from '../../../hooks/useTranslator';
 import type { Translator } from '../../../locales/translator';
 import type { ScreenProps } from '../../../navigation/routes';
 import { getSalaryPeriod, listSalaryPeriods, type SalaryPeriod } from '../../../payroll/salaryHistory';
-import { getSampleMonthKey } from '../../../payroll/sampleMonth';
-import { useAppSelector } from '../../../store/hooks';
-import { selectCurrentMonth } from '../../../store/selectors';
 import type { Appearance } from '../../../theme/payrollAppearance';
+import { useEmployedMonth } from '../useEmployedMonth';
 
 function describeStart({ t, formatMonth }: Translator, { effectiveMonth }: SalaryPeriod): string {
   return effectiveMonth === null
@@ -38,10 +36,7 @@ export function SalaryHistoryScreen({ navigation }: ScreenProps<'SalaryHistory'>
   const translator = useTranslator();
   const { t, formatMoney, formatPercent } = translator;
   const ledger = useLedger();
-  const currentPeriod = getSalaryPeriod(
-    ledger.records,
-    getSampleMonthKey(ledger, useAppSelector(selectCurrentMonth)),
-  );
+  const currentPeriod = getSalaryPeriod(ledger.records, useEmployedMonth());
 
   function renderPeriod(period: SalaryPeriod): ReactNode {
     const { effectiveMonth, salaryType, monthlyAmount, changePercent } = period;

@@ -12,17 +12,15 @@ import { useSaveAndClose } from '../../../hooks/useSaveAndClose';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { shiftMonth } from '../../../payroll/dates';
 import { givesOpeningBase } from '../../../payroll/payslipMonths';
-import { getSampleMonthKey } from '../../../payroll/sampleMonth';
 import { saveCumulativeBase } from '../../../records/profileChanges';
-import { useAppSelector } from '../../../store/hooks';
-import { selectCurrentMonth } from '../../../store/selectors';
 import { FormScreen } from '../FormScreen';
+import { useEmployedMonth } from '../useEmployedMonth';
 
 export function OpeningTaxBaseFormScreen(): ReactNode {
   const translator = useTranslator();
   const { t, formatMoney } = translator;
   const ledger = useLedger();
-  const lastMonth = getSampleMonthKey(ledger, useAppSelector(selectCurrentMonth));
+  const lastMonth = useEmployedMonth();
   const previousMonth = shiftMonth(lastMonth, -1);
   const schema = z.object({
     payslipMonth: z.string().refine(givesOpeningBase, t('settings.taxBases.december')),
