@@ -34,7 +34,7 @@ const services: PayslipReadServices = {
       const image = await createImageBitmap(await (await fetch(uri)).blob());
       const { width, height } = image;
       const canvas = new OffscreenCanvas(width, height);
-      canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(image);
+      canvas.getContext('2d')!.drawImage(image, 0, 0);
       return { uri: URL.createObjectURL(await canvas.convertToBlob()), width, height };
     },
   },

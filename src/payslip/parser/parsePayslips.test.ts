@@ -129,3 +129,21 @@ test('returns integer amounts for arbitrary positioned text', () => {
     { seed: 5, numRuns: 300 },
   );
 });
+
+test('returns integer amounts for arbitrary tables of payslip labels', () => {
+  const amount = fc.integer({ min: 0, max: 9_000_000 }).map((kurus) => (kurus / 100).toFixed(2));
+  const cell = fc.oneof(
+    amount,
+    fc.constantFrom('Matrah', 'SGK İşçi', 'Net Ödenen', 'Gelir Vergisi', 'Toplam Kazanç', ''),
+  );
+  const row = fc.array(cell, { maxLength: 8 }).map((cells) => cells.map((text) => text.padEnd(16)).join(''));
+
+  fc.assert(
+    fc.property(fc.array(row, { maxLength: 30, size: 'max' }), (rows) =>
+      parseTexts(rows.join('\n'))
+        .flatMap(({ lines }) => Object.values(lines))
+        .every(({ amount }) => Number.isSafeInteger(amount)),
+    ),
+    { seed: 5, numRuns: 200 },
+  );
+});

@@ -42,29 +42,37 @@ function areDifferentPayslips(first: Entry[], second: Entry[]): boolean {
   return new Set(differing.map(({ concept }) => concept)).size >= 2;
 }
 
-/** Cuts a page where its labels start over, as in a register or on a sheet with two payslips. */
+/** Returns the first entry of each record when the labels of a page start over, and otherwise nothing. */
+function findRecordStarts(entries: Entry[]): Entry[] {
+  const entriesByKey = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    const key = getEntryKey(entry);
+    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
+  }
+  const repeats = [...entriesByKey.values()].filter((namesakes) => namesakes.length > 1);
+  const uniqueRepeats = repeats.filter((namesakes) => namesakes.every(isUnique));
+  const recordCount = Math.min(...uniqueRepeats.map((namesakes) => namesakes.length));
+  return uniqueRepeats.length < 2
+    ? []
+    : (repeats.find((namesakes) => namesakes.length === recordCount) ?? []);
+}
+
+/** Splits a register, or a sheet with several payslips above or beside each other. */
 function splitRecords(entries: Entry[]): Entry[][] {
-  const keys = entries.map(getEntryKey);
-  const uniqueKeys = keys.filter((_, index) => isUnique(entries[index]!));
-  const countOf = (key: string, list: string[]): number => list.filter((other) => other === key).length;
-  const repeatedKeys = [...new Set(uniqueKeys)].filter((key) => countOf(key, uniqueKeys) > 1);
-  if (repeatedKeys.length < 2) {
+  const starts = findRecordStarts(entries);
+  const [first, second] = starts;
+  if (!first || !second) {
     return [entries];
   }
-  const recordCount = Math.min(...repeatedKeys.map((key) => countOf(key, uniqueKeys)));
-  const firstKey = keys.find((key) => countOf(key, keys) === recordCount);
-  const starts = keys.flatMap((key, index) => (key === firstKey ? index : []));
-  const firstEntries = starts.map((start) => entries[start]!);
-  const [first, second] = firstEntries as [Entry, Entry];
-  if (second.x - first.x > Math.abs(second.y - first.y)) {
-    // Side by side, each payslip is as wide as the distance between their first labels.
-    const width = second.x - first.x;
+  const width = second.x - first.x;
+  if (width > Math.abs(second.y - first.y)) {
     const pageLeft = Math.min(...entries.map(({ x }) => x)) - width * COLUMN_MARGIN_SHARE;
     const getColumnIndex = ({ x }: Entry): number =>
-      Math.min(Math.floor((x - pageLeft) / width), recordCount - 1);
+      Math.min(Math.floor((x - pageLeft) / width), starts.length - 1);
     return starts.map((_, index) => entries.filter((entry) => getColumnIndex(entry) === index));
   }
-  return starts.map((start, index) => entries.slice(index === 0 ? 0 : start, starts[index + 1]));
+  const startIndexes = [0, ...starts.slice(1).map((start) => entries.indexOf(start))];
+  return startIndexes.map((startIndex, index) => entries.slice(startIndex, startIndexes[index + 1]));
 }
 
 function readPage(page: TextPage, pageIndex: number): PayslipText[] {

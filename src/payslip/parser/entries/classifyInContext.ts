@@ -68,7 +68,9 @@ function classifyInSection(classification: Classification, tags: Tags, section: 
   if (isDeductionSection && (concept === 'extraEarning' || (concept === 'unknown' && section.has('other')))) {
     return { concept: 'deductionItem' };
   }
-  if (section.has('overtime') && (concept === 'basePart' || concept === 'unknown')) {
+  const isOvertimeSection =
+    hasAnyTag(section, ['overtime', 'shift']) && !hasAnyTag(section, ['normal', 'wage']);
+  if (isOvertimeSection && (concept === 'basePart' || concept === 'unknown')) {
     return { concept: 'overtimePart' };
   }
   if (isEarningSection && concept === 'contractRate' && !tags.has('unitRate')) {

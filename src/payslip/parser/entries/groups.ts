@@ -17,6 +17,7 @@ const SECTION_TAGS: Tag[] = [
   'deduction',
   'employer',
   'overtime',
+  'shift',
   'normal',
   'cumulative',
 ];

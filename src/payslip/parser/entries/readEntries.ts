@@ -63,7 +63,16 @@ function readRun(run: Run, label: TextCell, rows: Cell[][], runRows: Run[][]): P
   const needsGroup = isGenericLabel(label.tags) || hasOnlyTags(label.tags, ['total', 'amount']);
   const group = needsGroup ? findMergedCellTags(label, runRows.flat(), runRows[run.rowIndex]!) : undefined;
   const entries = amounts.map(({ cell, column }): PageEntry => {
-    const { concept, isTentative } = classifyInContext(label.tags, { column, group, section });
+    const inColumn = classifyInContext(label.tags, { column, group, section });
+    // A lone amount may belong to a later table that merely lies under the header.
+    const mayBeOutsideColumn =
+      amounts.length === 1 &&
+      inColumn.concept === 'ignored' &&
+      column !== undefined &&
+      hasAnyTag(column, ['base', 'cumulative']);
+    const { concept, isTentative } = mayBeOutsideColumn
+      ? { ...classifyInContext(label.tags, { group, section }), isTentative: true }
+      : inColumn;
     return { ...createEntry(cell, label), concept, isTentative };
   });
 

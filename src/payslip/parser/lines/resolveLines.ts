@@ -13,7 +13,7 @@ import {
 } from './readings';
 import { resolveContributions } from './resolveContributions';
 import { resolveEarnings } from './resolveEarnings';
-import { resolveNetPay, type NetPay } from './resolveNetPay';
+import { resolveNetPay } from './resolveNetPay';
 import { resolveCumulativeBase, resolveTaxBase } from './resolveTaxBases';
 import { findStatute, type Statute } from './statute';
 import {
@@ -22,6 +22,7 @@ import {
   listIncomeTaxOptions,
   listStampDutyOptions,
 } from './taxOptions';
+import type { NetPay } from './withholding';
 
 type Readings = Partial<Record<PayslipLineKey, Reading>>;
 

@@ -1,68 +1,14 @@
 import type { Kurus } from '../../../payroll/money';
 import type { Entry } from '../entries/entry';
 import { findMinimum } from '../layout/statistics';
-import { listGapExplanations, readOtherDeductions } from './otherDeductions';
-import {
-  confirmReading,
-  listAmounts,
-  listGuesses,
-  listReadings,
-  matchesAny,
-  sumParts,
-  type Reading,
-} from './readings';
-import type { Contributions } from './resolveContributions';
+import { findBalance } from './findBalance';
+import { readOtherDeductions } from './otherDeductions';
+import { listAmounts, listReadings, matchesAny, type Reading } from './readings';
 import type { TaxOption } from './taxOptions';
+import { listWithholdings, type NetPay, type NetPayEvidence, type Withholding } from './withholding';
 
 /** A misprint below this share of an exemption or a deduction still shows whether it was applied. */
 const MAX_DECISIVE_ERROR_SHARE = 0.45;
-
-const MAX_ASSUMPTION_COUNT = 2;
-
-/** One choice for each statutory deduction. An absent line counts as zero. */
-interface Withholding {
-  incomeTax?: TaxOption;
-  stampDuty?: TaxOption;
-  total: Kurus;
-}
-
-export interface NetPay extends Omit<Withholding, 'total'> {
-  grossTotal?: Reading;
-  otherDeductions?: Reading;
-  net?: Reading;
-  /** True when the contributions and taxes add up to a printed result. */
-  isWithholdingConfirmed: boolean;
-}
-
-export interface NetPayEvidence {
-  contributions: Contributions;
-  incomeTaxOptions: TaxOption[];
-  stampDutyOptions: TaxOption[];
-}
-
-function orAbsent<Option>(options: Option[]): (Option | undefined)[] {
-  return options.length > 0 ? options : [undefined];
-}
-
-function listWithholdings({
-  contributions,
-  incomeTaxOptions,
-  stampDutyOptions,
-}: NetPayEvidence): Withholding[] {
-  return contributions.unemploymentAmounts.flatMap((unemployment) =>
-    orAbsent(incomeTaxOptions.slice(0, 8)).flatMap((incomeTax) =>
-      orAbsent(stampDutyOptions.slice(0, 8)).map((stampDuty) => ({
-        incomeTax,
-        stampDuty,
-        total:
-          (contributions.sgkWorker?.amount ?? 0) +
-          unemployment +
-          (incomeTax?.amount ?? 0) +
-          (stampDuty?.amount ?? 0),
-      })),
-    ),
-  );
-}
 
 /** `Brüt Ücret` is the total only when no total is printed and no other earning is. */
 function listGrossReadings(entries: Entry[]): Reading[] {
@@ -90,71 +36,6 @@ function listNetReadings(entries: Entry[], hasOtherDeductions: boolean): Reading
     isAmbiguous: reading.isAmbiguous || hasOtherDeductions || reading.amount === 0,
   }));
   return paidReadings.length > 0 ? paidReadings : plainReadings;
-}
-
-/** Searches for the choices with which gross pay less all deductions is exactly the net pay. */
-function findBalance(
-  entries: Entry[],
-  evidence: NetPayEvidence,
-  grosses: Reading[],
-  nets: Reading[],
-): NetPay | undefined {
-  const { contributions, incomeTaxOptions, stampDutyOptions } = evidence;
-  const guesses = listGuesses(listAmounts(entries, 'plainTotal', 'unknown'));
-  const addGuesses = (readings: Reading[]): Reading[] =>
-    readings.some((reading) => !reading.isAmbiguous) ? readings : [...readings, ...guesses];
-  // A base repeats the gross total, which helps when the total is missing or misread.
-  const isGrossDoubtful = entries.some((entry) => entry.isOcr) || grosses.every((gross) => gross.isAmbiguous);
-  const bases = listGuesses(isGrossDoubtful ? listAmounts(entries, 'stampBase', 'sgkBase') : []);
-  // Amounts are read without their sign, and deductions can exceed the pay.
-  const netOptions = [...addGuesses(nets), ...nets.map((net) => ({ ...net, amount: -net.amount }))];
-  // Some payslips list the absence cut among the deductions, after a gross total that still includes it.
-  const absenceCut = sumParts(entries, 'absenceCut')?.amount ?? 0;
-  const grossesAfterCut = listGuesses(absenceCut > 0 ? grosses.map(({ amount }) => amount - absenceCut) : []);
-  const grossOptions = [...addGuesses(grosses), ...bases, ...grossesAfterCut];
-
-  const isComplete = contributions.sgkWorker && incomeTaxOptions.length > 0 && stampDutyOptions.length > 0;
-  const statutoryAmounts = [
-    contributions.sgkWorker,
-    contributions.unemployment,
-    ...incomeTaxOptions,
-    ...stampDutyOptions,
-  ].map((reading) => reading?.amount);
-  const unknownAmounts = listAmounts(entries, 'unknown').filter(
-    (amount) => !statutoryAmounts.includes(amount),
-  );
-  const explanations = listGapExplanations(entries, isComplete ? unknownAmounts : []);
-
-  const balances = listWithholdings(evidence).flatMap((withholding) =>
-    grossOptions.flatMap((grossTotal) =>
-      netOptions.flatMap((net) => {
-        const gap = grossTotal.amount - withholding.total - net.amount;
-        const explanation = explanations.get(gap) ?? explanations.get(gap - 1) ?? explanations.get(gap + 1);
-        const guessCount = Number(!grosses.includes(grossTotal)) + Number(!nets.includes(net));
-        // Without the contributions, the tax base would pass for the gross total.
-        const maxAssumptionCount = contributions.sgkWorker ? MAX_ASSUMPTION_COUNT : 0;
-        const isValid =
-          explanation &&
-          withholding.total > 0 &&
-          (guessCount === 0 || guessCount + explanation.rank <= maxAssumptionCount);
-        return isValid ? { ...withholding, ...explanation, grossTotal, net } : [];
-      }),
-    ),
-  );
-  const balance = findMinimum(balances, ({ rank }) => rank);
-  if (!balance) {
-    return undefined;
-  }
-  // Two unknown lines can be a deduction and the amount paid after it, or two payments.
-  const hasRivalNet =
-    listAmounts(entries, 'net').length === 0 &&
-    balances.some(({ net, rank }) => rank < 2 && net.amount !== balance.net.amount);
-  return {
-    ...balance,
-    grossTotal: confirmReading(balance.grossTotal, true),
-    net: { ...balance.net, isConfirmed: !hasRivalNet, isAmbiguous: hasRivalNet },
-    isWithholdingConfirmed: true,
-  };
 }
 
 /** Keeps the options that follow from the printed base, or else those that need no assumption. */
@@ -219,15 +100,14 @@ export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPa
     listWithholdings({ ...evidence, incomeTaxOptions, stampDutyOptions }),
     measureError,
   )!;
+  const error = measureError(nearest);
+  const isNetAfterDeductions = nets.length === 1 && error < otherAmount * MAX_DECISIVE_ERROR_SHARE;
   return {
     grossTotal,
-    incomeTax: flagCloseCall(nearest.incomeTax, incomeTaxOptions, measureError(nearest)),
-    stampDuty: flagCloseCall(nearest.stampDuty, stampDutyOptions, measureError(nearest)),
+    incomeTax: flagCloseCall(nearest.incomeTax, incomeTaxOptions, error),
+    stampDuty: flagCloseCall(nearest.stampDuty, stampDutyOptions, error),
     otherDeductions,
-    net:
-      net && nets.length === 1 && measureError(nearest) < otherAmount * MAX_DECISIVE_ERROR_SHARE
-        ? { ...net, isAmbiguous: false }
-        : net,
+    net: net && isNetAfterDeductions ? { ...net, isAmbiguous: false } : net,
     isWithholdingConfirmed: false,
   };
 }
