@@ -45,16 +45,13 @@ export function failWrites(database) {
   };
 }
 
-/** Fails the statement at `statementIndex`, counted from now. The returned object tells whether it was reached. */
+/** Fails the statement at `statementIndex`, counted from now. */
 export function failStatement(database, statementIndex) {
-  const fault = { isTriggered: false };
   let statementCount = 0;
   database.beforeStatement = () => {
     statementCount += 1;
     if (statementCount === statementIndex + 1) {
-      fault.isTriggered = true;
       throw new Error(`Injected failure of statement ${statementIndex}`);
     }
   };
-  return fault;
 }
