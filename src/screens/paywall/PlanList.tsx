@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -56,23 +56,27 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
     }
     const isAwaited = plan === awaitedPlan;
     return (
-      <PlanCard
-        key={plan}
-        plan={plan}
-        isHighlighted={isHighlighted}
-        caption={isAwaited ? t('pro.waiting') : undefined}
-      >
-        <Button
-          label={price}
-          accessibilityLabel={t('pro.buy', { plan: t(`pro.plans.${plan}.name`), price })}
-          variant={isHighlighted ? 'primary' : 'tinted'}
-          isCompact
-          isLoading={isAwaited}
-          isDisabled={awaitedPlan !== null && !isAwaited}
-          onPress={() => void buyPlan(plan)}
-          style={styles.buyButton}
-        />
-      </PlanCard>
+      <Fragment key={plan}>
+        <PlanCard
+          plan={plan}
+          isHighlighted={isHighlighted}
+          caption={isAwaited ? t('pro.waiting') : undefined}
+        >
+          <Button
+            label={price}
+            accessibilityLabel={t('pro.buy', { plan: t(`pro.plans.${plan}.name`), price })}
+            variant={isHighlighted ? 'primary' : 'tinted'}
+            isCompact
+            isLoading={isAwaited}
+            isDisabled={awaitedPlan !== null && !isAwaited}
+            onPress={() => void buyPlan(plan)}
+            style={styles.buyButton}
+          />
+        </PlanCard>
+        {isAwaited && (
+          <Button label={t('common.cancel')} variant="tinted" hue="gray" isCompact onPress={cancelWait} />
+        )}
+      </Fragment>
     );
   }
 
@@ -82,9 +86,6 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
         <Notice icon="hourglass" title={t('pro.pending.title')} message={t('pro.pending.message')} />
       )}
       {PLANS.filter((plan) => plan !== currentPlan).map(renderPlan)}
-      {awaitedPlan !== null && (
-        <Button label={t('common.cancel')} variant="tinted" hue="gray" isCompact onPress={cancelWait} />
-      )}
     </>
   );
 }
