@@ -1,6 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.sourceExts.push('sql');
+const configureMetro = require('./plugins/configureMetro');
 
-module.exports = config;
+module.exports = configureMetro(getDefaultConfig(__dirname));

@@ -1,0 +1,18 @@
+/**
+ * toastify-react-native requires ten icon families as optional dependencies, which adds 2.6 MB of fonts. The app
+ * draws its own toasts with Ionicons, so the other families are left out.
+ */
+const UNUSED_ICON_FAMILIES = /@expo[\\/]vector-icons[\\/](?!Ionicons)[A-Z]\w+\.js$/;
+
+/** Applies the settings that the production and dev entry points share. */
+module.exports = function configureMetro(config) {
+  const getDefaultTransformOptions = config.transformer.getTransformOptions;
+  // Evaluates each module on first use, so that a cold start runs only what the first screen needs.
+  config.transformer.getTransformOptions = async (...parameters) => {
+    const options = await getDefaultTransformOptions(...parameters);
+    return { ...options, transform: { ...options.transform, inlineRequires: true } };
+  };
+  config.resolver.sourceExts.push('sql');
+  config.resolver.blockList.push(UNUSED_ICON_FAMILIES);
+  return config;
+};
