@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
@@ -21,21 +20,17 @@ import { PlanList } from './PlanList';
 
 export function PaywallScreen(): ReactNode {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { t } = useTranslator();
   const entitlement = useAppSelector(selectEntitlement);
   const ownedPlan = PLANS.find((plan) => PRODUCT_IDS[plan] === entitlement?.productId);
   const isPro = entitlement?.isPro === true && ownedPlan !== undefined;
 
-  const closeButton = (
-    <View style={[styles.close, { top: insets.top + SPACING.xs }]}>
-      <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
-    </View>
-  );
-
   return (
-    <Screen header={closeButton}>
+    <Screen>
       <View style={styles.hero}>
+        <View style={styles.close}>
+          <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
+        </View>
         <IconDisc icon="shield-checkmark" hue={isPro ? 'green' : 'indigo'} size={68} />
         <Text role="heading" variant="largeTitle" align="center" style={styles.title}>
           {t('pro.title')}
@@ -64,7 +59,7 @@ export function PaywallScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  close: { position: 'absolute', right: SPACING.md, zIndex: 1 },
+  close: { position: 'absolute', top: SPACING.xs, right: 0 },
   hero: { alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   title: { marginTop: SPACING.sm },
 });
