@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../theme/theme';
 import { type Hue, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -36,11 +37,12 @@ export function ListRow(props: ListRowProps): ReactNode {
     onPress,
     testID,
   } = props;
+  const { hasLargeText } = useTheme();
   const content = (
     <>
       {icon && <IconDisc icon={icon} hue={hue} />}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, hasLargeText && styles.fullWidthTitles]}>
           <Text weight="semibold" color={titleColor}>
             {title}
           </Text>
@@ -86,5 +88,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   titles: { flexGrow: 1, flexBasis: '48%' },
+  fullWidthTitles: { flexBasis: '100%' },
   value: { maxWidth: '100%' },
 });

@@ -9,7 +9,7 @@ export const exportMessages: typeof turkishExportMessages = {
   contents: { month: 'Breakdown and timesheet', year: 'Pay and deductions by month' },
   preparing: 'Preparing…',
   failed: 'The file could not be shared. Make sure that your phone has free space, then try again.',
-  privacy: 'The file contains your pay details. It goes only where you send it.',
+  privacy: 'The file goes only where you send it.',
   disclaimer:
     'Prepared with Elegeçen from the worker’s own records; this is not a payslip. Elegeçen is independent of any government body. Figures are for reference only and are not legal or financial advice.',
   createdOn: 'Prepared on %{date}',

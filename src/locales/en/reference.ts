@@ -1,7 +1,7 @@
 import type { reference as turkishReference } from '../tr/reference';
 
 export const reference: typeof turkishReference = {
-  title: 'Reference %{year}',
+  title: 'Figures %{year}',
   topic: 'Topic',
   topics: { leave: 'Leave', tax: 'Tax', wages: 'Wages', holidays: 'Holidays' },
   source: 'Source: %{source}',

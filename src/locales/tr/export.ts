@@ -7,7 +7,7 @@ export const exportMessages = {
   contents: { month: 'Maaş hesabı ve puantaj', year: 'Ay ay kazanç ve kesintiler' },
   preparing: 'Hazırlanıyor…',
   failed: 'Dosya paylaşılamadı. Telefonunda boş yer olduğundan emin olup tekrar dene.',
-  privacy: 'Dosyada maaş bilgilerin var; yalnızca senin seçtiğin yere gider.',
+  privacy: 'Dosya yalnızca senin seçtiğin yere gider.',
   disclaimer:
     'Bu belge, çalışanın kendi kayıtlarından Elegeçen ile hazırlandı; bordro yerine geçmez. Elegeçen hiçbir kamu kurumuna bağlı değildir. Rakamlar yalnızca bilgi içindir, hukuki ya da mali tavsiye değildir.',
   createdOn: '%{date} tarihinde hazırlandı',

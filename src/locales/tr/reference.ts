@@ -63,11 +63,11 @@ export const reference = {
     from: '%{date} ve sonrası',
     statuses: {
       derived: {
-        label: 'Hesaplandı',
+        label: 'Tahmini',
         hint: 'Kanundaki artış kuralından hesaplandı; resmî tutar farklı olabilir.',
       },
       unverified: { label: 'Doğrulanmadı', hint: 'Bu tutar resmî bir kaynakla doğrulanamadı.' },
-      unknown: { label: 'Henüz belli değil', hint: 'Açıklanan tutar, uygulama güncellenince eklenecek.' },
+      unknown: { label: 'Henüz eklenmedi', hint: 'Açıklanan tutar, uygulama güncellenince eklenecek.' },
     },
   },
   holidays: {

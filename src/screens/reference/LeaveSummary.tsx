@@ -45,7 +45,7 @@ export function LeaveSummary({ balance }: { balance: LeaveBalance }): ReactNode 
             icon={icon}
             hue={hue}
             label={t(`reference.leave.${key}`)}
-            value={formatDayCount(Math.max(0, balance[`${key}DayCount`]))}
+            value={String(Math.max(0, balance[`${key}DayCount`]))}
           />
         ))}
       </StatTileRow>

@@ -24,7 +24,7 @@ function describeBracket({ t, formatMoney }: Translator, start: Kurus, end: Kuru
   }
   return start === 0
     ? t('reference.tax.upTo', { amount: formatLimit(end) })
-    : `${formatLimit(start)} – ${formatLimit(end)}`;
+    : `${formatLimit(start)}\u00A0– ${formatLimit(end)}`;
 }
 
 function PositionHero({ position }: { position: YearBracketPosition }): ReactNode {

@@ -3,7 +3,12 @@ import { Rect } from 'react-native-svg';
 
 import type { MonthSummary } from '../../payroll/yearSummary';
 import { useTheme } from '../../theme/theme';
-import { MONTH_STATE_APPEARANCES } from './monthStateAppearance';
+
+const BAR_STYLES = {
+  closed: { hue: 'blue', fillOpacity: 1, strokeDasharray: undefined },
+  open: { hue: 'indigo', fillOpacity: 0.5, strokeDasharray: undefined },
+  estimated: { hue: 'blue', fillOpacity: 0.14, strokeDasharray: '3 2.5' },
+} as const;
 
 interface BarProps {
   /** Undefined for a month without a result. */
@@ -21,19 +26,12 @@ export function Bar({ state, ...frame }: BarProps): ReactNode {
   if (state === undefined) {
     return <Rect {...frame} rx={radius} fill={colors.gray.tint} />;
   }
-  const color = colors[MONTH_STATE_APPEARANCES[state].hue].bright;
+  const { hue, ...paint } = BAR_STYLES[state];
+  const color = colors[hue].bright;
   return (
     <>
       <Rect {...frame} rx={radius} fill={colors.card} />
-      <Rect
-        {...frame}
-        rx={radius}
-        fill={color}
-        fillOpacity={{ closed: 1, open: 0.5, estimated: 0.14 }[state]}
-        stroke={color}
-        strokeWidth={1.5}
-        strokeDasharray={state === 'estimated' ? '3 2.5' : undefined}
-      />
+      <Rect {...frame} rx={radius} fill={color} {...paint} stroke={color} strokeWidth={1.5} />
     </>
   );
 }

@@ -12,8 +12,14 @@ import type { MonthKey } from '../../payroll/dates';
 import type { MonthSummary, PayTotals, YearSummary } from '../../payroll/yearSummary';
 import { showMonth } from '../../store/calendarSlice';
 import { useAppDispatch } from '../../store/hooks';
+import type { Appearance } from '../../theme/payrollAppearance';
 import { SPACING } from '../../theme/tokens';
-import { MONTH_STATE_APPEARANCES } from './monthStateAppearance';
+
+const MONTH_STATE_APPEARANCES: Record<MonthSummary['state'], Appearance> = {
+  closed: { icon: 'lock-closed', hue: 'blue' },
+  open: { icon: 'lock-open-outline', hue: 'indigo' },
+  estimated: { icon: 'ellipse-outline', hue: 'gray' },
+};
 
 const WHOLE_LIRA = { hideKurus: true };
 const CHEVRON_SIZE = 16;

@@ -10,8 +10,8 @@ import { listMonthsInYear } from '../../payroll/dates';
 import type { YearSummary } from '../../payroll/yearSummary';
 import { SPACING } from '../../theme/tokens';
 import { Bar } from './Bar';
-import { MONTH_STATES } from './monthStateAppearance';
 
+const MONTH_STATES = ['closed', 'open', 'estimated'] as const;
 const BAR_WIDTH_RATIO = 0.62;
 const MIN_BAR_HEIGHT = 4;
 
