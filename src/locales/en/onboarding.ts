@@ -2,6 +2,7 @@ import type { onboarding as turkishOnboarding, profile as turkishProfile } from 
 
 export const onboarding: typeof turkishOnboarding = {
   tagline: 'Know today what you will take home at the end of the month.',
+  example: { title: 'Take-home in an example month', overtime: '%{hours} overtime', leave: '%{days} leave' },
   benefits: {
     calendar: { title: 'Log your overtime', detail: 'Overtime, leave and sick days in three taps' },
     takeHome: { title: 'See your net to the kuruş', detail: 'With SGK, tax brackets and exemptions' },

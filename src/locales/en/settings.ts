@@ -2,7 +2,7 @@ import type { settings as turkishSettings } from '../tr/settings';
 
 export const settings: typeof turkishSettings = {
   sections: { payroll: 'Pay and workplace', preferences: 'App', data: 'Your data' },
-  proOffer: 'Payslip check, forecast, severance and backup',
+  proOffer: 'Payslip check, severance and more',
   proActive: 'Every feature is unlocked',
   saved: 'Saved',
   monthSpan: '%{first} – %{last} (%{monthCount} months)',

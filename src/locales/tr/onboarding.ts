@@ -1,5 +1,6 @@
 export const onboarding = {
   tagline: 'Ay sonunda eline ne geçeceğini bugünden bil.',
+  example: { title: 'Örnek bir ayda ele geçen', overtime: '%{hours} mesai', leave: '%{days} izin' },
   benefits: {
     calendar: { title: 'Mesaini takvime işle', detail: 'Mesai, izin ve rapor üç dokunuşta' },
     takeHome: { title: 'Netini kuruşu kuruşuna gör', detail: 'SGK, vergi dilimi ve istisnalar dahil' },

@@ -1,6 +1,6 @@
 export const settings = {
   sections: { payroll: 'Maaş ve iş yeri', preferences: 'Uygulama', data: 'Verilerin' },
-  proOffer: 'Bordro kontrolü, tahmin, tazminat ve yedek',
+  proOffer: 'Bordro kontrolü, tazminat ve dahası',
   proActive: 'Tüm özellikler açık',
   saved: 'Kaydedildi',
   monthSpan: '%{first} – %{last} (%{monthCount} ay)',

@@ -12,6 +12,7 @@ import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useTranslator } from '../../hooks/useTranslator';
 import { OVERTIME_APPEARANCE } from '../../theme/payrollAppearance';
 import { RADII, SPACING } from '../../theme/tokens';
+import { ExampleEstimate } from './ExampleEstimate';
 import type { OnboardingParamList } from './steps';
 
 const BENEFITS = [
@@ -37,6 +38,7 @@ export function WelcomeStep({ navigation }: NativeStackScreenProps<OnboardingPar
           {t('onboarding.tagline')}
         </Text>
       </View>
+      <ExampleEstimate />
       <ListCard>
         {BENEFITS.map(({ key, icon, hue }) => (
           <ListRow
@@ -75,5 +77,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     padding: SPACING.lg,
   },
-  logo: { width: 88, height: 88, marginBottom: SPACING.md, borderRadius: RADII.card },
+  logo: { width: 76, height: 76, marginBottom: SPACING.sm, borderRadius: RADII.card },
 });

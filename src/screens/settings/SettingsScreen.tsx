@@ -15,6 +15,7 @@ import { useAppSelector } from '../../store/hooks';
 import { DeleteAllDataCard } from './DeleteAllDataCard';
 import { PayrollSettingsCard } from './PayrollSettingsCard';
 import { PreferencesCard } from './PreferencesCard';
+import { ProCard } from './ProCard';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -22,17 +23,7 @@ export function SettingsScreen(): ReactNode {
   const isPro = useAppSelector(selectIsPro);
   return (
     <Screen header={<ScreenHeader title={t('common.tabs.settings')} icon="settings" hue="gray" />}>
-      <ListCard>
-        <ListRow
-          icon="shield-checkmark"
-          hue="indigo"
-          title={t('pro.title')}
-          titleColor="indigo"
-          subtitle={t(isPro ? 'settings.proActive' : 'settings.proOffer')}
-          trailing={isPro && <Badge label={t('pro.active.badge')} color="green" />}
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      </ListCard>
+      <ProCard isPro={isPro} />
       <Section title={t('settings.sections.payroll')}>
         <PayrollSettingsCard />
       </Section>
