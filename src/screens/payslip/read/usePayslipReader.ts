@@ -36,7 +36,8 @@ export function usePayslipReader(
   file: PayslipFile,
 ): [ReaderState, submitPassword: (password: string) => void] {
   const services = useServices();
-  const { labelMappings } = useAppSelector(selectRecords);
+  // Fixed at mount, since a later change must not read the deleted file again.
+  const [{ labelMappings }] = useState(useAppSelector(selectRecords));
   const [state, setState] = useState<ReaderState>({ status: 'reading' });
   // An object, so that submitting the same password again starts another attempt.
   const [attempt, setAttempt] = useState<{ password?: string }>({});
