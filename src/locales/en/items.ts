@@ -20,7 +20,7 @@ export const items: typeof turkishItems = {
     overridden: 'Changed this month',
     skipped: 'Skipped this month',
     dailyRate: '%{days} × %{rate}',
-    grossedUp: 'Net, %{amount} gross',
+    grossedUp: '%{amount} gross',
     taxFree: 'Tax-free',
   },
   category: 'Category',
@@ -34,6 +34,7 @@ export const items: typeof turkishItems = {
   taxable: { title: 'Taxable', on: 'SGK and tax come off', off: 'Paid with nothing taken off' },
   mealExemption: { title: 'Meal exemption', subtitle: 'No tax or SGK up to the daily limit' },
   label: 'Label (optional)',
+  labelPlaceholder: 'Its name on your payslip',
   dayCount: {
     label: 'Days worked',
     calendar: 'Counted from the calendar, less days off, leave, sick and missing days.',
@@ -77,7 +78,7 @@ export const dateRange: typeof turkishDateRange = {
   secondDayOff: '%{weekday} is a work day in law, so it uses leave',
   skippedHint: 'Rest days and public holidays use no leave',
   replaced: { one: '%{count} entry will be replaced', other: '%{count} entries will be replaced' },
-  replacedHint: 'Your notes are kept',
+  replacedHint: 'Overtime is removed; your notes are kept',
   onlyDaysOff: 'This range has only days off, so it needs no leave.',
   errors: {
     beforeEmployment: 'Cannot be before your start date, %{date}.',

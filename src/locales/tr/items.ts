@@ -17,7 +17,7 @@ export const items = {
     overridden: 'Bu aya özel',
     skipped: 'Bu ay atlandı',
     dailyRate: '%{days} × %{rate}',
-    grossedUp: 'Net, brütü %{amount}',
+    grossedUp: 'Brütü %{amount}',
     taxFree: 'Vergisiz',
   },
   category: 'Tür',
@@ -31,6 +31,7 @@ export const items = {
   taxable: { title: 'Vergiye tabi', on: 'SGK ve vergi kesilir', off: 'Kesintisiz ödenir' },
   mealExemption: { title: 'Yemek istisnası', subtitle: 'Günlük sınıra kadar vergi ve SGK kesilmez' },
   label: 'Açıklama (isteğe bağlı)',
+  labelPlaceholder: 'Bordroda geçen adı',
   dayCount: {
     label: 'Çalıştığın gün',
     calendar: 'Takvimden sayıldı: tatil, izin, rapor ve eksik günler hariç.',
@@ -74,7 +75,7 @@ export const dateRange = {
   secondDayOff: '%{weekday} kanunen iş günü sayılır ve izinden düşer',
   skippedHint: 'Hafta tatili ve resmî tatiller izinden düşmez',
   replaced: { one: '%{count} günün kaydı değişecek', other: '%{count} günün kaydı değişecek' },
-  replacedHint: 'Notların korunur',
+  replacedHint: 'Mesaisi silinir, notların korunur',
   onlyDaysOff: 'Bu aralıkta yalnızca tatil günleri var; izin kullanmana gerek yok.',
   errors: {
     beforeEmployment: 'İşe giriş tarihinden (%{date}) önce olamaz.',

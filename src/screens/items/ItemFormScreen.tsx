@@ -4,9 +4,11 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useLedger } from '../../hooks/useLedger';
 import { useSaveAndClose } from '../../hooks/useSaveAndClose';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -87,8 +89,20 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
       {form.fields && (
         <ItemPreview ledger={form.ledger} month={month} fields={form.fields} editedItem={editedItem} />
       )}
+      {recurringItem === undefined && (
+        <ListCard>
+          <SwitchRow
+            icon="repeat"
+            hue="indigo"
+            title={t('items.repeats.title')}
+            subtitle={t('items.repeats.subtitle')}
+            value={form.draft.appliesOnward}
+            onChange={(value) => form.setValue('appliesOnward', value)}
+          />
+        </ListCard>
+      )}
       {usesDayCount(form.draft) && <DayCountCard form={form} month={month} />}
-      <OptionsCard form={form} isRecurring={recurringItem !== undefined} />
+      <OptionsCard form={form} />
       {recurringItem && (
         <RecurringItemActions
           month={month}

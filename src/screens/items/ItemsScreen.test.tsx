@@ -33,7 +33,7 @@ test('leaves a skipped item out of the total', async () => {
 test('shows the gross of a net earning in its row', async () => {
   await openItems(createRecords({ items: [createItem(1, '2027-03', { amountType: 'net' })] }));
 
-  expect(screen.getByText(/^Net, ₺5,595\.1\d gross$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Net ₺5,595\.1\d gross$/)).toBeOnTheScreen();
 });
 
 test.each([

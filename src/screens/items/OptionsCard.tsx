@@ -10,21 +10,11 @@ import { SPACING } from '../../theme/tokens';
 import { supportsMealExemption } from './itemDraft';
 import type { ItemForm } from './useItemForm';
 
-export function OptionsCard({ form, isRecurring }: { form: ItemForm; isRecurring: boolean }): ReactNode {
+export function OptionsCard({ form }: { form: ItemForm }): ReactNode {
   const { draft, control, setValue } = form;
   const { t } = useTranslator();
   return (
     <ListCard>
-      {!isRecurring && (
-        <SwitchRow
-          icon="repeat"
-          hue="indigo"
-          title={t('items.repeats.title')}
-          subtitle={t('items.repeats.subtitle')}
-          value={draft.appliesOnward}
-          onChange={(appliesOnward) => setValue('appliesOnward', appliesOnward)}
-        />
-      )}
       {draft.kind === 'earning' && (
         <SwitchRow
           icon="receipt"
@@ -51,6 +41,7 @@ export function OptionsCard({ form, isRecurring }: { form: ItemForm; isRecurring
           name="label"
           variant="body"
           label={t('items.label')}
+          placeholder={t('items.labelPlaceholder')}
           maxLength={MAX_LABEL_LENGTH}
         />
       </View>

@@ -36,45 +36,44 @@ export function formatItemName(
   return item.label ?? translator.formatCategory(item);
 }
 
-/** `22 gün × ₺350,00` */
-export function formatDailyRate(
+function listTags({ t, formatCategory }: Translator, { item, occurrence }: ItemRow): (string | false)[] {
+  return [
+    item.label !== null && formatCategory(item),
+    item.source === 'recurring' &&
+      t(occurrence?.isOverridden ? 'items.details.overridden' : 'items.details.monthly'),
+    item.kind === 'earning' &&
+      t(item.taxable ? `payroll.amountTypes.${item.amountType}` : 'items.details.taxFree'),
+  ];
+}
+
+function describeDays(
   { t, formatDayCount, formatMoney }: Translator,
-  dayCount: number,
-  rate: Kurus,
-): string {
-  return t('items.details.dailyRate', { days: formatDayCount(dayCount), rate: formatMoney(rate) });
-}
-
-function describeAmountType({ t, formatMoney }: Translator, { item, payslipAmount }: ItemRow): string {
-  if (!item.taxable) {
-    return t('items.details.taxFree');
+  { item, occurrence }: ItemRow,
+  workedDayCount: number,
+): string | false {
+  const fields = occurrence?.fields;
+  if (fields?.isDailyRate) {
+    const days = formatDayCount(fields.dayCount ?? workedDayCount);
+    return t('items.details.dailyRate', { days, rate: formatMoney(fields.amount) });
   }
-  return payslipAmount === undefined || payslipAmount === item.amount
-    ? t(`payroll.amountTypes.${item.amountType}`)
-    : t('items.details.grossedUp', { amount: formatMoney(payslipAmount) });
+  return item.mealDayCount !== null && formatDayCount(item.mealDayCount);
 }
 
-/** Returns the second line of a row, or undefined if there is nothing to add to its title. */
+/** Returns the lines below a row's title, or undefined if there is nothing to add to it. */
 export function describeItemRow(
   translator: Translator,
   row: ItemRow,
   workedDayCount: number,
 ): string | undefined {
-  const { t, formatCategory, formatDayCount } = translator;
-  const { item, occurrence } = row;
+  const { t, formatMoney } = translator;
+  const { item, occurrence, payslipAmount = item.amount } = row;
   if (occurrence?.isSkipped) {
     return t('items.details.skipped');
   }
-  const fields = occurrence?.fields;
-  const details = [
-    item.label !== null && formatCategory(item),
-    item.source === 'recurring' &&
-      t(occurrence?.isOverridden ? 'items.details.overridden' : 'items.details.monthly'),
-    item.kind === 'earning' && describeAmountType(translator, row),
-    fields?.isDailyRate
-      ? formatDailyRate(translator, fields.dayCount ?? workedDayCount, fields.amount)
-      : item.mealDayCount !== null && formatDayCount(item.mealDayCount),
-  ].filter((detail) => detail !== false);
-  // A line may break between details, but not inside one.
-  return details.map((detail) => detail.replaceAll(' ', '\u00A0')).join(' · ') || undefined;
+  const lines = [
+    listTags(translator, row).filter(Boolean).join(' · '),
+    describeDays(translator, row, workedDayCount),
+    payslipAmount !== item.amount && t('items.details.grossedUp', { amount: formatMoney(payslipAmount) }),
+  ];
+  return lines.filter(Boolean).join('\n') || undefined;
 }
