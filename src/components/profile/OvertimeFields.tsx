@@ -9,6 +9,7 @@ import { calculateOvertimeEffect, calculateSampleMonth, deriveLedger } from '../
 import { OVERTIME_TYPES, type OvertimeType } from '../../payroll/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentMonth } from '../../store/selectors';
+import { useTheme } from '../../theme/theme';
 import { Card } from '../Card';
 import { FormTextField } from '../FormFields';
 import { Text } from '../Text';
@@ -17,30 +18,41 @@ import { Text } from '../Text';
 export function OvertimeFields({ ledger }: { ledger: Ledger }): ReactNode {
   const translator = useTranslator();
   const { t, formatMoney } = translator;
+  const { hasLargeText } = useTheme();
   const month = useAppSelector(selectCurrentMonth);
   const { control } = useFormContext<OvertimeValues>();
   const settings = createOvertimeSchema(translator).safeParse(useWatch({ control })).data;
   const sample = settings && calculateSampleMonth(deriveLedger(ledger, settings), month);
 
+  function describeMultiplier(type: OvertimeType): { hint: string; hourlyGross?: string } {
+    if (type === 'holiday' && ledger.records.profile.holidayPayMode === 'dailyWage') {
+      return { hint: t('profile.unusedMultiplier') };
+    }
+    if (sample === undefined) {
+      return { hint: t(`profile.multiplierHints.${type}`) };
+    }
+    const { gross, net } = calculateOvertimeEffect(sample, type, 1);
+    const hint = t('profile.hourlyNet', { amount: formatMoney(net) });
+    const hourlyGross = t('profile.hourlyGross', { amount: formatMoney(gross) });
+    // Large text leaves no room beside the input.
+    return hasLargeText ? { hint: `${hourlyGross}\n${hint}` } : { hint, hourlyGross };
+  }
+
   function renderMultiplier(type: OvertimeType): ReactNode {
-    const isUnused = type === 'holiday' && ledger.records.profile.holidayPayMode === 'dailyWage';
-    const effect = isUnused ? undefined : sample && calculateOvertimeEffect(sample, type, 1);
-    const hint = effect
-      ? t('profile.hourlyNet', { amount: formatMoney(effect.net) })
-      : t(`profile.multiplierHints.${type}`);
+    const { hint, hourlyGross } = describeMultiplier(type);
     return (
       <FormTextField
         key={type}
         control={control}
         name={MULTIPLIER_KEYS[type]}
         label={t(`profile.multipliers.${type}`)}
-        hint={isUnused ? t('profile.unusedMultiplier') : hint}
+        hint={hint}
         format="decimal"
         prefix="×"
         trailing={
-          effect && (
-            <Text weight="semibold" color="orange" maxScale={1.2} isNumeric>
-              {t('profile.hourlyGross', { amount: formatMoney(effect.gross) })}
+          hourlyGross !== undefined && (
+            <Text weight="semibold" color="orange" maxScale={1} isNumeric>
+              {hourlyGross}
             </Text>
           )
         }

@@ -23,6 +23,7 @@ export function EmploymentStartField(): ReactNode {
       hint={t('profile.employmentStartHint')}
       minimumDate={EARLIEST_DATE}
       maximumDate={getLatestStartDate(today)}
+      startOnYearSelection
     />
   );
 }
@@ -40,6 +41,7 @@ export function BirthDateField(): ReactNode {
       initialDate={shiftDateByMonths(today, -INITIAL_AGE_MONTH_COUNT)}
       minimumDate={EARLIEST_DATE}
       maximumDate={today}
+      startOnYearSelection
       isOptional
     />
   );

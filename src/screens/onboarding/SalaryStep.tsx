@@ -38,9 +38,9 @@ export function SalaryStep(): ReactNode {
       )}
       <Card>
         <SalaryFields />
+        {sample && <MinWageNotice input={sample.input} />}
         <EmploymentStartField />
       </Card>
-      {sample && <MinWageNotice input={sample.input} />}
     </StepLayout>
   );
 }
