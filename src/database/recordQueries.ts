@@ -49,7 +49,13 @@ async function writeList(
   next: object[],
 ): Promise<void> {
   const table: SQLiteTable = schema[name];
-  for (const rows of splitIntoBatches(subtractRows(previous, next))) {
+  const removedRows = subtractRows(previous, next);
+  // A restore or Delete all data removes every row, which needs no key conditions.
+  const isCleared = removedRows.length > 0 && removedRows.length === previous.length;
+  if (isCleared) {
+    await database.delete(table);
+  }
+  for (const rows of isCleared ? [] : splitIntoBatches(removedRows)) {
     const keyConditions = rows.map((row) =>
       and(...KEY_FIELDS[name].map((field) => eq(getColumn(name, field), Reflect.get(row, field)))),
     );
