@@ -8,6 +8,9 @@ import type { TranslationKey, Translator } from './translator';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 
+/** Labour Law 4857, Art. 41. */
+const STATUTORY_MULTIPLIER = 1.5;
+
 type CauseKey = Exclude<keyof typeof payslip.causes, 'overtimeTypes' | 'salaryAmounts' | 'rules'>;
 
 /** Worded in the third person, so that it suits both the screen and the summary for the payroll office. */
@@ -70,12 +73,18 @@ export function describeCause(translator: Translator, cause: Cause): CauseDescri
         },
       );
     }
-    case 'multiplier':
-      return describe('multiplier', 'multiplierDetail', {
+    case 'multiplier': {
+      const { title, detail } = describe('multiplier', 'multiplierDetail', {
         type: t(`payslip.causes.overtimeTypes.${cause.type}`),
         app: formatNumber(cause.appMultiplier),
         slip: formatNumber(cause.slipMultiplier),
       });
+      const isBelowStatute = cause.type !== 'holiday' && cause.slipMultiplier < STATUTORY_MULTIPLIER;
+      return {
+        title,
+        detail: isBelowStatute ? `${detail} ${t('payslip.causes.multiplierMinimum')}` : detail,
+      };
+    }
     case 'daysCut':
       return describe(cause.slipDayCount > cause.appDayCount ? 'daysExtra' : 'daysFewer', 'daysDetail', {
         days: formatDayCount(Math.abs(cause.slipDayCount - cause.appDayCount)),

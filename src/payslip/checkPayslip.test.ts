@@ -214,6 +214,12 @@ test('claims no unpaid overtime when the gross total holds it under another line
   expect(check).toMatchObject({ isSplitDifferently: true, findings: [] });
 });
 
+test('does not take the base before the month for another cumulative base', () => {
+  const check = checkPayslip(MARCH, { ...CORRECT_SLIP, cumulativeBaseEnd: MARCH.opening.cumulativeBase });
+
+  expect(check).toMatchObject({ findings: [], unexplainedKeys: ['cumulativeBaseEnd'] });
+});
+
 test('ends on arbitrary amounts', () => {
   const random = createRandom(4);
 

@@ -7,7 +7,7 @@ export const payslip: typeof turkishPayslip = {
   start: {
     heading: 'Is your payslip right?',
     intro: 'Compare it with your own records line by line, and see the cause of any difference.',
-    privacy: 'It is read on this phone and deleted at once.',
+    privacy: 'It is read on this phone and is not kept.',
     camera: 'Take a photo',
     cameraDetail: 'For a paper payslip',
     library: 'Choose a photo',
@@ -170,6 +170,7 @@ export const payslip: typeof turkishPayslip = {
     noOvertimeDetail: 'The records have %{app} of overtime; the payslip shows none.',
     multiplier: 'The overtime multiplier may be %{slip}',
     multiplierDetail: 'The records pay %{type} at %{app}; the payslip’s amount results from %{slip}.',
+    multiplierMinimum: 'For work beyond 45 hours a week, the legal minimum is 1.5.',
     daysExtra: '%{days} too many may have been cut',
     daysFewer: '%{days} fewer may have been cut',
     daysDetail: 'The records give a cut of %{app}; the payslip’s amount equals %{slip}.',

@@ -5,7 +5,7 @@ export const payslip = {
   start: {
     heading: 'Bordron doğru mu?',
     intro: 'Bordronu kendi kayıtlarınla satır satır karşılaştır; fark varsa nedenini gör.',
-    privacy: 'Bordro bu telefonda okunur ve hemen silinir.',
+    privacy: 'Bordro bu telefonda okunur ve saklanmaz.',
     camera: 'Fotoğraf çek',
     cameraDetail: 'Kâğıt bordro için',
     library: 'Galeriden seç',
@@ -173,6 +173,7 @@ export const payslip = {
     noOvertimeDetail: 'Kayıtlı mesai %{app}; bordroda mesai ödemesi görünmüyor.',
     multiplier: 'Mesai katsayısı %{slip} alınmış olabilir',
     multiplierDetail: 'Kayıtlarda %{type} katsayısı %{app}; bordrodaki tutar %{slip} ile çıkıyor.',
+    multiplierMinimum: 'Haftalık 45 saati aşan çalışmada yasal katsayı en az 1,5’tir.',
     daysExtra: '%{days} fazla kesilmiş olabilir',
     daysFewer: '%{days} az kesilmiş olabilir',
     daysDetail: 'Kayıtlara göre kesinti %{app}; bordrodaki tutarın karşılığı %{slip}.',

@@ -12,10 +12,11 @@ function estimateTaxBase(app: MonthCalculation, slip: SlipAmounts): Kurus {
 
 /** Returns the month on the payslip's printed cumulative base, or undefined if that base is the app's. */
 export function findCumulativeBaseCandidate(app: MonthCalculation, slip: SlipAmounts): Candidate | undefined {
-  if (slip.cumulativeBaseEnd === undefined) {
+  const appBase = app.opening.cumulativeBase;
+  // An amount equal to `appBase` is most likely the base before the month, and adopting it would drop a month.
+  if (slip.cumulativeBaseEnd === undefined || !exceedsTolerance(slip.cumulativeBaseEnd - appBase)) {
     return undefined;
   }
-  const appBase = app.opening.cumulativeBase;
   const slipBase = slip.cumulativeBaseEnd - estimateTaxBase(app, slip);
   if (!exceedsTolerance(slipBase - appBase) || (slipBase < 0 && exceedsTolerance(slipBase))) {
     return undefined;
