@@ -43,6 +43,7 @@ export function Amount({ amount, color, isCompact = false, showPlus, testID }: A
         color={color}
         maxScale={maxScale}
         isNumeric
+        isNested
       >
         {text.slice(-FRACTION_LENGTH)}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useErrorAnnouncement } from '../hooks/useErrorAnnouncement';
 import { createStyles } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ export interface FieldProps {
 /** The label above a control, and the hint or the error below it. For use inside a card. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="caption" weight="semibold" color="secondary">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorAnnouncement } from '../hooks/useErrorAnnouncement';
 import { useTheme } from '../theme/theme';
 import { type Hue, RADII, SPACING } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -19,6 +20,7 @@ interface NoticeProps {
 export function Notice({ message, title, hue = 'orange', icon, children }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const isError = hue === 'red';
+  useErrorAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[hue].tint }]}>
       <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={hue} />

@@ -17,7 +17,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={trackColor}

@@ -22,6 +22,8 @@ export interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
   /** Lowers the variant's limit on the system text scale, for text in a fixed grid. */
   maxScale?: number;
+  /** Inherits the enclosing text's line height. Android would apply this one to the whole line and clip it. */
+  isNested?: boolean;
 }
 
 export function resolveTextColor(colors: Colors, color: TextColor): string {
@@ -46,6 +48,8 @@ export function Text(props: TextProps): ReactNode {
     align,
     isNumeric,
     maxScale,
+    isNested,
+    'aria-live': liveRegion,
     style,
     ...nativeProps
   } = props;
@@ -55,11 +59,20 @@ export function Text(props: TextProps): ReactNode {
   const textStyle: TextStyle = {
     fontFamily: FONT_FAMILIES[weight ?? variantStyle.weight],
     fontSize: variantStyle.fontSize * scale,
-    lineHeight: variantStyle.lineHeight * scale,
+    ...(isNested ? {} : { lineHeight: variantStyle.lineHeight * scale }),
     letterSpacing: variantStyle.fontSize > 20 ? -0.5 : undefined,
     color: resolveTextColor(colors, color),
     textAlign: align,
     fontVariant: isNumeric ? ['tabular-nums'] : undefined,
   };
-  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...nativeProps} />;
+  // React Native translates `aria-live` for a View, but not for a Text.
+  const accessibilityLiveRegion = liveRegion === 'off' ? 'none' : liveRegion;
+  return (
+    <NativeText
+      allowFontScaling={false}
+      accessibilityLiveRegion={accessibilityLiveRegion}
+      style={[textStyle, style]}
+      {...nativeProps}
+    />
+  );
 }

@@ -5,6 +5,7 @@ import {
   StyleSheet,
 } from 'react-native';
 
+import { useTranslator } from '../hooks/useTranslator';
 import { useTheme } from '../theme/theme';
 import { FONT_FAMILIES, MIN_TARGET_SIZE, SPACING, TEXT_VARIANTS, type TextVariant } from '../theme/tokens';
 
@@ -16,6 +17,7 @@ export interface TextInputProps extends NativeTextInputProps {
 /** A themed input with no frame. Forms use `TextField`. */
 export function TextInput({ variant = 'headline', style, ...inputProps }: TextInputProps): ReactNode {
   const { colors, fontScale } = useTheme();
+  const { t } = useTranslator();
   const { fontSize, weight, maxScale } = TEXT_VARIANTS[variant];
   const textStyle = {
     color: colors.text,
@@ -25,6 +27,8 @@ export function TextInput({ variant = 'headline', style, ...inputProps }: TextIn
   return (
     <NativeTextInput
       allowFontScaling={false}
+      // The button that React Native adds above an iOS number pad is otherwise always in English.
+      inputAccessoryViewButtonLabel={t('common.done')}
       placeholderTextColor={colors.secondaryText}
       style={[styles.input, textStyle, style]}
       {...inputProps}

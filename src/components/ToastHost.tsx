@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
@@ -29,10 +29,16 @@ function ToastCard({ type, message, detail, action }: ToastContent): ReactNode {
     Toast.hide();
     action?.onPress();
   }
+  /** The library's wrapper is one VoiceOver element, which hides the button. A double tap touches its centre. */
+  async function runActionForVoiceOver(): Promise<void> {
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
+      runAction();
+    }
+  }
   return (
     <Animated.View entering={FadeIn.duration(180)} testID="toast" style={styles.card}>
       <Icon {...ICONS[type]} size={24} />
-      <View style={styles.texts}>
+      <View style={styles.texts} onTouchEnd={runActionForVoiceOver}>
         <Text weight="semibold" maxScale={1.4}>
           {message}
         </Text>

@@ -37,7 +37,7 @@ export function ValueRow({
       >
         {label}
         {detail !== undefined && (
-          <Text variant="caption" color="secondary">{`  ${detail.replaceAll(' ', '\u00A0')}`}</Text>
+          <Text variant="caption" color="secondary" isNested>{`  ${detail.replaceAll(' ', '\u00A0')}`}</Text>
         )}
       </Text>
       <Text

@@ -9,6 +9,7 @@ export const common: typeof turkishCommon = {
   undo: 'Undo',
   back: 'Back',
   close: 'Close',
+  done: 'Done',
   dismiss: 'Dismiss',
   continue: 'Continue',
   retry: 'Try again',

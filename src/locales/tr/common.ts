@@ -7,6 +7,7 @@ export const common = {
   undo: 'Geri al',
   back: 'Geri',
   close: 'Kapat',
+  done: 'Bitti',
   dismiss: 'Bildirimi gizle',
   continue: 'Devam',
   retry: 'Tekrar dene',

@@ -88,6 +88,7 @@ export function OvertimeCard({ draft, hours, error, rules, onChange }: OvertimeC
                   variant="headline"
                   weight="bold"
                   maxScale={1.1}
+                  isNested
                 >{` ${t('dayEntry.hoursUnit', { count: hours })}`}</Text>
               </Text>
             </Touchable>

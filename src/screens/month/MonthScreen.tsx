@@ -47,8 +47,8 @@ export function MonthScreen(): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-20, 20])
     .failOffsetY([-16, 16])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) {
         selectMonth(shiftMonth(month, translationX < 0 ? 1 : -1));
       }
     });
