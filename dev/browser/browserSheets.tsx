@@ -26,14 +26,12 @@ export const browserSheets: Sheets = {
   screenLayout: ({ children }) => <SheetFrame>{children}</SheetFrame>,
 };
 
-const useStyles = createStyles(({ colors, isDark }) => ({
+const useStyles = createStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.45)' },
   sheet: {
     overflow: 'hidden',
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
-    borderTopWidth: isDark ? 1 : 0,
-    borderColor: colors.separator,
     backgroundColor: colors.background,
   },
   grabber: {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 
 import { useTranslator } from '../hooks/useTranslator';
-import { SPACING } from '../theme/tokens';
+import { createStyles } from '../theme/theme';
+import { RADII, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useSheetLayout } from './useSheetLayout';
 
 export interface SheetTitles {
   title: string;
@@ -23,12 +24,14 @@ interface SheetProps extends SheetTitles {
 export function Sheet({ title, subtitle, actions, children }: SheetProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - SPACING.xxl;
+  const styles = useStyles();
+  const { maxHeight, keyboardOverlap, paddingBottom, onContentSizeChange } = useSheetLayout();
   return (
     <ScrollView
-      style={{ maxHeight }}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
+      style={[styles.sheet, { maxHeight, marginBottom: keyboardOverlap }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      onContentSizeChange={onContentSizeChange}
+      contentInsetAdjustmentBehavior="automatic"
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       nestedScrollEnabled
@@ -52,8 +55,15 @@ export function Sheet({ title, subtitle, actions, children }: SheetProps): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, isDark }) => ({
+  // In the dark theme, the sheet and the dimmed screen behind it are both black.
+  sheet: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderTopWidth: isDark ? 1 : 0,
+    borderColor: colors.separator,
+  },
   content: { gap: 10, paddingHorizontal: SPACING.lg, paddingTop: 20 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   titles: { flex: 1 },
-});
+}));

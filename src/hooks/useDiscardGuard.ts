@@ -1,10 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { useConfirm } from './useConfirm';
 import { useTranslator } from './useTranslator';
 
+/** Receives the action that would have removed the screen. */
+export type KeepEditingListener = (action: NavigationAction) => void;
+
 /** Asks before the screen is left while `hasUnsavedText` is true. */
-export function useDiscardGuard(hasUnsavedText: boolean): void {
+export function useDiscardGuard(hasUnsavedText: boolean, onKeepEditing?: KeepEditingListener): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { t } = useTranslator();
@@ -19,6 +22,8 @@ export function useDiscardGuard(hasUnsavedText: boolean): void {
     });
     if (shouldDiscard) {
       navigation.dispatch(data.action);
+    } else {
+      onKeepEditing?.(data.action);
     }
   });
 }

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useDiscardGuard } from './useDiscardGuard';
+import { type KeepEditingListener, useDiscardGuard } from './useDiscardGuard';
 import { type SaveRecords, useSaveRecords } from './useSaveRecords';
 
 /**
  * For a form screen. Returns a function that saves a change and then goes back. While `hasUnsavedText` is
  * true, leaving in any other way asks first.
  */
-export function useSaveAndClose(hasUnsavedText: boolean): SaveRecords {
+export function useSaveAndClose(hasUnsavedText: boolean, onKeepEditing?: KeepEditingListener): SaveRecords {
   const navigation = useNavigation();
   const saveRecords = useSaveRecords();
   const [isSaved, setIsSaved] = useState(false);
 
-  useDiscardGuard(hasUnsavedText && !isSaved);
+  useDiscardGuard(hasUnsavedText && !isSaved, onKeepEditing);
 
   useEffect(() => {
     if (isSaved) {

@@ -8,6 +8,7 @@ import type { SalaryPeriod } from '../payroll/salaryHistory';
 import type { ItemKind } from '../payroll/types';
 import type { PayslipComparison, PayslipSource } from '../payslip/comparisonRecord';
 import type { ParsedPayslip } from '../payslip/types';
+import type { DayDraft } from '../screens/dayEntry/dayDraft';
 import type { RuleName } from '../screens/settings/rules/ruleDefinitions';
 import type { PayslipFile } from '../services/payslipFile/readPayslipFile';
 
@@ -21,7 +22,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  DayEntry: { date: DateKey };
+  DayEntry: { date: DateKey; draft?: DayDraft };
   DateRange: { firstDate: DateKey; status?: 'leave' | 'sick' | 'missing' };
   Items: { month: MonthKey };
   ItemForm: { month: MonthKey; kind: ItemKind; editedItem?: ItemKey };

@@ -9,7 +9,7 @@ import { ClosedDay } from './ClosedDay';
 import { DayForm } from './DayForm';
 
 export function DayEntryScreen({ route }: ScreenProps<'DayEntry'>): ReactNode {
-  const { date } = route.params;
+  const { date, draft } = route.params;
   const month = getMonthKey(date);
   const ledger = useLedger();
   const { t, formatDayTitle, formatHolidayName } = useTranslator();
@@ -26,6 +26,6 @@ export function DayEntryScreen({ route }: ScreenProps<'DayEntry'>): ReactNode {
   return ledger.getMonth(month).state === 'closed' ? (
     <ClosedDay month={month} titles={titles} entry={entry} />
   ) : (
-    <DayForm date={date} titles={titles} savedEntry={entry} />
+    <DayForm date={date} titles={titles} savedEntry={entry} initialDraft={draft} />
   );
 }

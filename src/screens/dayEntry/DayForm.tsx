@@ -12,7 +12,6 @@ import { Sheet, type SheetTitles } from '../../components/Sheet';
 import { TextInput } from '../../components/TextInput';
 import { createDecimalField, createOptionalField } from '../../forms/fields';
 import { useLedger } from '../../hooks/useLedger';
-import { useSaveAndClose } from '../../hooks/useSaveAndClose';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { ScreenProps } from '../../navigation/routes';
 import { getDefaultOvertimeType } from '../../payroll/attendance';
@@ -24,26 +23,32 @@ import { SPACING } from '../../theme/tokens';
 import { type DayDraft, toDayEntry } from './dayDraft';
 import { DayEffectRow } from './DayEffectRow';
 import { OvertimeCard } from './OvertimeCard';
+import { useSaveAndCloseSheet } from './useSaveAndCloseSheet';
 
 interface DayFormProps {
   date: DateKey;
   titles: SheetTitles;
   savedEntry: DayEntry | undefined;
+  /** Replaces the values of `savedEntry`. */
+  initialDraft?: DayDraft;
 }
 
-export function DayForm({ date, titles, savedEntry }: DayFormProps): ReactNode {
+export function DayForm({ date, titles, savedEntry, initialDraft }: DayFormProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'DayEntry'>['navigation']>();
   const translator = useTranslator();
   const { t, formatNumber, formatDayAndMonth } = translator;
   const { records, tables } = useLedger();
-  const [draft, setDraft] = useState<DayDraft>(() => ({
-    status: savedEntry?.status ?? 'worked',
-    hoursText: formatNumber(savedEntry?.otHours ?? 0),
-    otType: savedEntry?.otType ?? getDefaultOvertimeType(records.profile, tables, date),
-    note: savedEntry?.note ?? '',
-  }));
+  const [draft, setDraft] = useState<DayDraft>(
+    () =>
+      initialDraft ?? {
+        status: savedEntry?.status ?? 'worked',
+        hoursText: formatNumber(savedEntry?.otHours ?? 0),
+        otType: savedEntry?.otType ?? getDefaultOvertimeType(records.profile, tables, date),
+        note: savedEntry?.note ?? '',
+      },
+  );
   const [saveError, setSaveError] = useState<string>();
-  const saveAndClose = useSaveAndClose(draft.note !== (savedEntry?.note ?? ''));
+  const saveAndClose = useSaveAndCloseSheet(date, draft, draft.note !== (savedEntry?.note ?? ''));
 
   const hoursField = useMemo(
     () => createOptionalField(createDecimalField(translator, LIMITS.hours)),
