@@ -13,12 +13,12 @@ import { createSyntheticTables } from './demo/syntheticTables';
 import { type DevOptions, IS_BROWSER } from './devOptions';
 import { type AdOutcome, createFakeAds } from './fakeAds';
 import { type BillingOutcome, createFakeBilling } from './fakeBilling';
+import { tesseractTextRecognizer } from './ocr/tesseractTextRecognizer';
 
 const OWNED_PRODUCT_IDS: Record<string, ProductId> = {
   yes: PRODUCT_IDS.yearly,
   lifetime: PRODUCT_IDS.lifetime,
 };
-import { tesseractTextRecognizer } from './ocr/tesseractTextRecognizer';
 
 /** Stand-ins for what a browser lacks. */
 function createBrowserServices(options: DevOptions): Partial<Services> {
@@ -27,6 +27,7 @@ function createBrowserServices(options: DevOptions): Partial<Services> {
       ...nativeDisplay,
       useFontScale: () => Number(options.fontScale ?? 1),
       setColorScheme: () => undefined,
+      setBackgroundColor: () => undefined,
     },
     dialogs: browserDialogs,
     sheets: browserSheets,

@@ -39,7 +39,12 @@ export function createTestServices(options) {
     taxTables: BUNDLED_TAX_TABLES,
     openDatabase: async () => database,
     storage: createMemoryStorage(),
-    display: { useLanguage: () => language, useFontScale: () => 1, setColorScheme: jest.fn() },
+    display: {
+      useLanguage: () => language,
+      useFontScale: () => 1,
+      setColorScheme: jest.fn(),
+      setBackgroundColor: jest.fn(),
+    },
     billing: createFakeBilling({ ownedProductId: pro ? PRODUCT_IDS.yearly : null, getNow: () => clock.now }),
     ads: createFakeAds(),
     haptics: { play: jest.fn() },

@@ -19,6 +19,7 @@ export interface DateFieldProps extends FieldProps {
   initialDate?: DateKey;
   minimumDate?: DateKey;
   maximumDate?: DateKey;
+  startOnYearSelection?: boolean;
   /** Adds a button that clears the date. */
   isOptional?: boolean;
 }

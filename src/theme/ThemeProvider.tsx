@@ -15,6 +15,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const theme = useMemo(() => createTheme(isDark, fontScale), [isDark, fontScale]);
 
   useEffect(() => display.setColorScheme(preference), [display, preference]);
+  useEffect(() => display.setBackgroundColor(theme.colors.background), [display, theme.colors]);
 
   return (
     <ThemeContext value={theme}>

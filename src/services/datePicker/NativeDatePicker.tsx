@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -12,8 +12,19 @@ const MONDAY = 1;
 
 /** Opens the system dialog on Android, and expands the system wheel below the field on iOS. */
 export function NativeDatePicker(props: DatePickerProps): ReactNode {
-  const { label, value, valueText, initialDate, minimumDate, maximumDate, onChange, children } = props;
+  const {
+    label,
+    value,
+    valueText,
+    initialDate,
+    minimumDate,
+    maximumDate,
+    startOnYearSelection,
+    onChange,
+    children,
+  } = props;
   const [isExpanded, setIsExpanded] = useState(false);
+  const isWheelVisible = isExpanded && value !== null;
   const { language } = useTranslator();
   const { isDark } = useTheme();
 
@@ -28,14 +39,14 @@ export function NativeDatePicker(props: DatePickerProps): ReactNode {
   function openPicker(): void {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ ...pickerOptions, firstDayOfWeek: MONDAY });
+      DateTimePickerAndroid.open({ ...pickerOptions, firstDayOfWeek: MONDAY, startOnYearSelection });
       return;
     }
     // The wheel reports only changes, so the date that it first shows must be selected too.
-    if (!isExpanded && value === null) {
+    if (value === null) {
       onChange(initialDate);
     }
-    setIsExpanded(!isExpanded);
+    setIsExpanded(!isWheelVisible);
   }
 
   return (
@@ -43,14 +54,20 @@ export function NativeDatePicker(props: DatePickerProps): ReactNode {
       <Touchable aria-label={label} aria-valuetext={valueText} onPress={openPicker}>
         {children}
       </Touchable>
-      {isExpanded && (
+      {isWheelVisible && (
         <DateTimePicker
           {...pickerOptions}
           display="spinner"
           locale={language}
           themeVariant={isDark ? 'dark' : 'light'}
+          style={styles.wheel}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The wheel sets its own width, which exceeds that of a card on a small phone.
+  wheel: { maxWidth: '100%', alignSelf: 'center' },
+});

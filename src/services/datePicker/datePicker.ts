@@ -11,6 +11,8 @@ export interface DatePickerProps {
   initialDate: DateKey;
   minimumDate?: DateKey;
   maximumDate?: DateKey;
+  /** Opens the Android dialog on its list of years, for a date that is usually years back. */
+  startOnYearSelection?: boolean;
   onChange: (date: DateKey) => void;
   /** The field that opens the picker when it is pressed. */
   children: ReactNode;

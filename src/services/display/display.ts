@@ -9,4 +9,6 @@ export interface Display {
   useFontScale(): number;
   /** Makes native alerts, pickers and the keyboard follow the app's theme. */
   setColorScheme(preference: ThemePreference): void;
+  /** Colours the window, which shows behind screens during transitions and below the keyboard. */
+  setBackgroundColor(color: string): void;
 }

@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, useWindowDimensions } from 'react-native';
 
 import type { Display } from './display';
@@ -8,4 +9,5 @@ export const nativeDisplay: Display = {
   useFontScale: () => useWindowDimensions().fontScale,
   setColorScheme: (preference) =>
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+  setBackgroundColor: (color) => void setBackgroundColorAsync(color),
 };
