@@ -79,6 +79,7 @@ export const dateRange: typeof turkishDateRange = {
   skippedHint: 'Rest days and public holidays use no leave',
   replaced: { one: '%{count} entry will be replaced', other: '%{count} entries will be replaced' },
   replacedHint: 'Overtime is removed; your notes are kept',
+  unknownHolidays: 'The app has no public holidays for %{year} yet; delete any leave that falls on one.',
   onlyDaysOff: 'This range has only days off, so it needs no leave.',
   errors: {
     beforeEmployment: 'Cannot be before your start date, %{date}.',

@@ -76,6 +76,8 @@ export const dateRange = {
   skippedHint: 'Hafta tatili ve resmî tatiller izinden düşmez',
   replaced: { one: '%{count} günün kaydı değişecek', other: '%{count} günün kaydı değişecek' },
   replacedHint: 'Mesaisi silinir, notların korunur',
+  unknownHolidays:
+    '%{year} resmî tatilleri henüz uygulamada yok; tatile denk gelen günleri sonra takvimden sil.',
   onlyDaysOff: 'Bu aralıkta yalnızca tatil günleri var; izin kullanmana gerek yok.',
   errors: {
     beforeEmployment: 'İşe giriş tarihinden (%{date}) önce olamaz.',

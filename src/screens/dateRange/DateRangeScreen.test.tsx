@@ -57,6 +57,14 @@ test('explains that Saturday uses leave in a five-day week', async () => {
   expect(screen.getByText(/^Saturday is a work day in law/)).toBeOnTheScreen();
 });
 
+test('warns that it cannot skip the holidays of a year without tables', async () => {
+  await openRange();
+
+  await enterText('First day', '2028-01-01');
+
+  expect(screen.getByText(/no public holidays for 2028/)).toBeOnTheScreen();
+});
+
 test('moves the last day along with a later first day', async () => {
   await openRange();
 

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
 import { isScheduledWorkDay } from '../../payroll/attendance';
-import { getWeekday } from '../../payroll/dates';
+import { getMonthKey, getWeekday, getYear } from '../../payroll/dates';
 import { calculateRangeEffect } from '../../payroll/netEffect';
 import type { DayRange, DayRangePlan } from '../../records/dayRangeChanges';
 import { DAY_STATUS_APPEARANCES } from '../../theme/payrollAppearance';
@@ -30,6 +30,9 @@ export function RangeSummary({
     status === 'leave'
       ? entries.find(({ date }) => !isScheduledWorkDay(ledger.records.profile, ledger.tables, date))
       : undefined;
+  const dayWithoutTables = entries.find(
+    ({ date }) => ledger.getMonth(getMonthKey(date)).state === 'missingTables',
+  );
   return (
     <>
       <ListCard>
@@ -58,6 +61,9 @@ export function RangeSummary({
           />
         )}
       </ListCard>
+      {status === 'leave' && dayWithoutTables && (
+        <Notice message={t('dateRange.unknownHolidays', { year: getYear(dayWithoutTables.date) })} />
+      )}
       <NetEffectRow testID="range-effect" effect={calculateRangeEffect(ledger, entries)} />
     </>
   );
