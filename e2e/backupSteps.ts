@@ -3,7 +3,7 @@ import path from 'node:path';
 import { PASSPHRASE } from '../test/backupFiles';
 import { fillField, tap } from './fixtures';
 
-export const FIXTURE_PATH = path.join(__dirname, '../test/fixtures/backup/version1.elegecen');
+const FIXTURE_PATH = path.join(__dirname, '../test/fixtures/backup/version1.elegecen');
 
 export async function openBackupScreen(page, { t }) {
   await tap(page, t('common.tabs.settings'), 'tab');

@@ -1,6 +1,6 @@
 import type { Kurus } from '../payroll/money';
 
-export type ParseError = 'empty' | 'negative' | 'tooManyDecimals' | 'invalid';
+type ParseError = 'empty' | 'negative' | 'tooManyDecimals' | 'invalid';
 export type ParseResult = { value: number; error?: undefined } | { value?: undefined; error: ParseError };
 
 /** Whitespace, the invisible direction marks that pasted text carries, and the currency. */

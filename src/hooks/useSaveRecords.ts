@@ -9,7 +9,7 @@ import { updateRecords } from '../store/recordsSlice';
 import { useHaptics } from './useHaptics';
 import { useTranslator } from './useTranslator';
 
-export interface SaveOptions {
+interface SaveOptions {
   /** The text of a toast that confirms the save. */
   message?: string;
   /** Adds an Undo action to the toast. */

@@ -8,7 +8,7 @@ const SEPARATORS = {
 
 const MINUS_SIGN = '−';
 
-export interface MoneyOptions {
+interface MoneyOptions {
   /** Prefixes a positive amount with a plus sign. */
   showPlus?: boolean;
   /** Rounds to whole lira. */

@@ -3,7 +3,7 @@ import type { Kurus } from './money';
 import { type ExpandedItem, type MonthCalculation, OVERTIME_TYPES, type OvertimeType } from './types';
 import { OVERTIME_LINE_KEYS } from './wages';
 
-export type BreakdownLineKey =
+type BreakdownLineKey =
   | 'basePay'
   | 'absenceCut'
   | (typeof OVERTIME_LINE_KEYS)[OvertimeType]

@@ -25,12 +25,7 @@ export function getOvertimeTotal(lines: WageLines): Kurus {
 }
 
 /** Returns `hours × salary ÷ standardHours × multiplier`, without rounding the hourly rate. */
-export function calculateHourlyPay(
-  salary: Kurus,
-  standardHours: number,
-  hours: number,
-  multiplier: number,
-): Kurus {
+function calculateHourlyPay(salary: Kurus, standardHours: number, hours: number, multiplier: number): Kurus {
   const scaledHours = toHundredths(hours) * toHundredths(multiplier);
   return multiplyDivide(salary, scaledHours, standardHours * HOURS_TIMES_MULTIPLIER_SCALE);
 }

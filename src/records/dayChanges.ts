@@ -4,7 +4,7 @@ import { putRows, type RecordsChange, removeRows } from './records';
 import { assertMonthOpen } from './refusal';
 
 /** A worked day with no overtime and no note says nothing that the calendar does not. */
-export function isBlankDay({ status, otHours, note }: DayEntry): boolean {
+function isBlankDay({ status, otHours, note }: DayEntry): boolean {
   return status === 'worked' && otHours === 0 && note === null;
 }
 

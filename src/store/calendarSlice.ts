@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type DateKey, getMonthKey, type MonthKey } from '../payroll/dates';
 
-export interface CalendarState {
+interface CalendarState {
   today: DateKey;
   /** The month that the Month tab shows. */
   selectedMonth: MonthKey;

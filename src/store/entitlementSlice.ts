@@ -6,7 +6,7 @@ import { applyOfflineLimit, createEntitlement, type Entitlement, entitlementSche
 
 const STORAGE_KEY = 'entitlement';
 
-export interface EntitlementState {
+interface EntitlementState {
   /** Null until the store has answered once on this installation. */
   current: Entitlement | null;
   /** Increases on every update, so that a slow query cannot overwrite a later purchase or query. */

@@ -21,7 +21,7 @@ const HEIGHT = COLUMN_LABEL_TOP + LABEL_HEIGHT;
 const CHARACTER_WIDTH = 9;
 const AXIS_TEXT = { variant: 'micro', maxScale: 1.2, numberOfLines: 1 } as const;
 
-export interface ChartPoint {
+interface ChartPoint {
   /** Null leaves the column empty and not selectable. */
   value: Kurus | null;
   /** Below the column. Twelve columns have room for one letter each. */

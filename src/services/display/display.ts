@@ -1,7 +1,6 @@
 import type { Language } from '../../locales/language';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+export type ThemePreference = 'system' | 'light' | 'dark';
 
 /** The device's display settings. */
 export interface Display {

@@ -6,7 +6,7 @@ export interface PickedFile {
 }
 
 /** `'any'` is for files without a registered MIME type, such as backups. */
-export type DocumentType = 'pdf' | 'any';
+type DocumentType = 'pdf' | 'any';
 
 /** Access to picked and temporary files. Pass every URI that it returns to `deleteFile` after use. */
 export interface Files {

@@ -1,4 +1,4 @@
-export interface NormalizedImage {
+interface NormalizedImage {
   uri: string;
   width: number;
   height: number;

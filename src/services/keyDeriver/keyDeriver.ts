@@ -1,4 +1,4 @@
-export interface KeyDerivationInput {
+interface KeyDerivationInput {
   password: Uint8Array;
   salt: Uint8Array;
   iterationCount: number;

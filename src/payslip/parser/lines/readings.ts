@@ -17,7 +17,7 @@ export interface Reading {
   isAmbiguous: boolean;
 }
 
-export function isClose(a: Kurus, b: Kurus): boolean {
+function isClose(a: Kurus, b: Kurus): boolean {
   return Math.abs(a - b) <= ROUNDING_TOLERANCE;
 }
 
@@ -30,7 +30,7 @@ export function confirmReading(reading: Reading | undefined, isConfirmed: boolea
   return reading && { ...reading, isConfirmed: reading.isConfirmed || isConfirmed };
 }
 
-export function selectEntries(entries: Entry[], ...concepts: Concept[]): Entry[] {
+function selectEntries(entries: Entry[], ...concepts: Concept[]): Entry[] {
   return concepts.flatMap((concept) => entries.filter((entry) => entry.concept === concept));
 }
 
