@@ -1,11 +1,6 @@
 import { DEMO_RECORDS } from '../../dev/demo/demoRecords';
-import {
-  createAlteredMonths,
-  createRandom,
-  createRandomMonth,
-  LAYOUTS,
-  printPayslip,
-} from '../../test/alteredMonths';
+import { createAlteredMonths } from '../../test/alteredMonths';
+import { createRandom, createRandomMonth, LAYOUTS, printPayslip } from '../../test/randomMonths';
 import { TEST_CONTEXT } from '../../test/testContext';
 import { Ledger } from '../payroll/ledger';
 import { toKurus } from '../payroll/money';

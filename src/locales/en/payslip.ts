@@ -91,7 +91,7 @@ export const payslip: typeof turkishPayslip = {
     absent: 'Not shown',
     uncertainTitle: { one: '%{count} amount needs confirming', other: '%{count} amounts need confirming' },
     uncertainMessage: 'Check your payslip, then confirm or correct. Unconfirmed amounts are not compared.',
-    uncertain: 'Not read with certainty',
+    uncertain: 'Uncertain',
     confirm: 'Confirm',
     confirmLine: 'Confirm %{line}',
     showAll: 'Show the other lines',

@@ -8,7 +8,7 @@ import type {
   WorkplaceRules,
 } from '../../payroll/types';
 
-const EXTRA_ITEM: ExpandedItem = {
+export const EXTRA_ITEM: ExpandedItem = {
   source: 'oneOff',
   id: 0,
   kind: 'earning',

@@ -100,9 +100,10 @@ export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode
 
 const useStyles = createStyles(({ hasLargeText }) => ({
   field: { gap: 6, paddingVertical: 6 },
-  row: hasLargeText ? { gap: 6 } : { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  labels: hasLargeText ? {} : { flex: 1 },
-  input: hasLargeText ? {} : { width: 150 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  // The labels take the spare width; the input fills the row only once it has wrapped below them.
+  labels: { flexGrow: 1000, flexBasis: hasLargeText ? '100%' : 120 },
+  input: { flexGrow: 1, flexBasis: 166 },
   amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   confirmation: {
     flexDirection: 'row',
