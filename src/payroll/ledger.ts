@@ -158,11 +158,11 @@ export class Ledger {
   }
 
   private getCumulativeBaseStart(month: MonthKey): Kurus {
-    if (getMonthNumber(month) === 1) {
-      return 0;
-    }
     const openingTaxBase = this.records.openingTaxBases.find((candidate) => candidate.month === month);
-    return openingTaxBase?.amount ?? this.findPreviousMonth(month)?.result.cumulativeBaseEnd ?? 0;
+    if (openingTaxBase !== undefined) {
+      return openingTaxBase.amount;
+    }
+    return getMonthNumber(month) === 1 ? 0 : (this.findPreviousMonth(month)?.result.cumulativeBaseEnd ?? 0);
   }
 
   private getSgkCarryOver(month: MonthKey): SgkCarryOver {
