@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTranslator } from '../../hooks/useTranslator';
-import type { MonthKey } from '../../payroll/dates';
+import { getMonthNumber, type MonthKey } from '../../payroll/dates';
 import type { MonthSummary, PayTotals, YearSummary } from '../../payroll/yearSummary';
 import { showMonth } from '../../store/calendarSlice';
 import { useAppDispatch } from '../../store/hooks';
@@ -82,7 +82,8 @@ export function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
       <ListCard>
         {[...summary.months].reverse().map(({ month, state, totals }) => (
           <Touchable
-            key={month}
+            // A key without the year lets a year switch update the rows instead of remounting them.
+            key={getMonthNumber(month)}
             testID={`report-month-${month}`}
             onPress={() => openMonth(month)}
             style={styles.row}

@@ -60,7 +60,7 @@ export function ReportsScreen(): ReactNode {
             </Text>
             <Amount testID="report-net" amount={summary.totals.net} />
           </View>
-          <YearChart key={year} summary={summary} />
+          <YearChart summary={summary} />
         </Card>
       ) : (
         summary.gap && <YearGapCard gap={summary.gap} year={year} onShowYear={selectYear} />

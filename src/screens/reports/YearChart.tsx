@@ -6,7 +6,7 @@ import { Chart } from '../../components/chart/Chart';
 import type { ChartScale } from '../../components/chart/scale';
 import { Text } from '../../components/Text';
 import { useTranslator } from '../../hooks/useTranslator';
-import { listMonthsInYear } from '../../payroll/dates';
+import { listMonthsInYear, type MonthKey } from '../../payroll/dates';
 import type { YearSummary } from '../../payroll/yearSummary';
 import { SPACING } from '../../theme/tokens';
 import { Bar } from './Bar';
@@ -41,18 +41,19 @@ export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
     month,
     monthSummary: summary.months.find((candidate) => candidate.month === month),
   }));
-  const [selectedIndex, setSelectedIndex] = useState<number>();
-  const latestMonth = summary.months[summary.months.length - 1]?.month;
+  const [touchedMonth, setTouchedMonth] = useState<MonthKey>();
+  const selected =
+    summary.months.find(({ month }) => month === touchedMonth) ?? summary.months[summary.months.length - 1];
 
   function renderBars({ columnWidth, getX, getY }: ChartScale): ReactNode {
     const width = columnWidth * BAR_WIDTH_RATIO;
-    return columns.map(({ month, monthSummary }, index) => {
+    return columns.map(({ monthSummary }, index) => {
       const net = monthSummary?.totals.net ?? 0;
       const height = Math.max(MIN_BAR_HEIGHT, Math.abs(getY(net) - getY(0)));
       const y = net < 0 ? getY(0) : getY(0) - height;
       return (
         <Bar
-          key={month}
+          key={index}
           state={monthSummary?.state}
           x={getX(index) - width / 2}
           y={y}
@@ -72,8 +73,8 @@ export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
           axisLabel: formatMonthName(month, 'narrow'),
           label: formatMonthName(month),
         }))}
-        selectedIndex={selectedIndex ?? columns.findIndex(({ month }) => month === latestMonth)}
-        onSelect={setSelectedIndex}
+        selectedIndex={columns.findIndex(({ month }) => month === selected?.month)}
+        onSelect={(index) => setTouchedMonth(columns[index]?.month)}
         renderMarks={renderBars}
       />
       <Legend summary={summary} />
