@@ -44,6 +44,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 const DOCUMENT_TITLE = { enabled: false };
 
+/** With inline requires, `getComponent` defers loading a screen's modules until it is opened. */
 export function RootNavigator(): ReactNode {
   const hasProfile = useAppSelector(selectHasProfile);
   const { sheets } = useServices();
@@ -60,42 +61,46 @@ export function RootNavigator(): ReactNode {
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Items" component={ItemsScreen} />
-            <Stack.Screen name="ItemForm" component={ItemFormScreen} />
-            <Stack.Screen name="DateRange" component={DateRangeScreen} />
-            <Stack.Screen name="MonthResult" component={MonthResultScreen} />
-            <Stack.Screen name="PayslipCheck" component={PayslipCheckScreen} />
-            <Stack.Screen name="PayslipCamera" component={PayslipCameraScreen} />
-            <Stack.Screen name="PayslipRead" component={PayslipReadScreen} />
-            <Stack.Screen name="PayslipReview" component={PayslipReviewScreen} />
-            <Stack.Screen name="PayslipResult" component={PayslipResultScreen} />
-            <Stack.Screen name="PayslipSaved" component={PayslipSavedScreen} />
-            <Stack.Screen name="Forecast" component={ForecastScreen} />
-            <Stack.Screen name="Severance" component={SeveranceScreen} />
-            <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="SalaryHistory" component={SalaryHistoryScreen} />
-            <Stack.Screen name="SalaryForm" component={SalaryFormScreen} />
-            <Stack.Screen name="OvertimeSettings" component={OvertimeSettingsScreen} />
-            <Stack.Screen name="WorkplaceRules" component={WorkplaceRulesScreen} />
-            <Stack.Screen name="WorkplaceRule" component={WorkplaceRuleScreen} />
-            <Stack.Screen name="PensionRate" component={PensionRateScreen} />
-            <Stack.Screen name="OpeningTaxBases" component={OpeningTaxBasesScreen} />
-            <Stack.Screen name="OpeningTaxBaseForm" component={OpeningTaxBaseFormScreen} />
+            <Stack.Screen name="Items" getComponent={() => ItemsScreen} />
+            <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+            <Stack.Screen name="DateRange" getComponent={() => DateRangeScreen} />
+            <Stack.Screen name="MonthResult" getComponent={() => MonthResultScreen} />
+            <Stack.Screen name="PayslipCheck" getComponent={() => PayslipCheckScreen} />
+            <Stack.Screen name="PayslipCamera" getComponent={() => PayslipCameraScreen} />
+            <Stack.Screen name="PayslipRead" getComponent={() => PayslipReadScreen} />
+            <Stack.Screen name="PayslipReview" getComponent={() => PayslipReviewScreen} />
+            <Stack.Screen name="PayslipResult" getComponent={() => PayslipResultScreen} />
+            <Stack.Screen name="PayslipSaved" getComponent={() => PayslipSavedScreen} />
+            <Stack.Screen name="Forecast" getComponent={() => ForecastScreen} />
+            <Stack.Screen name="Severance" getComponent={() => SeveranceScreen} />
+            <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+            <Stack.Screen name="SalaryHistory" getComponent={() => SalaryHistoryScreen} />
+            <Stack.Screen name="SalaryForm" getComponent={() => SalaryFormScreen} />
+            <Stack.Screen name="OvertimeSettings" getComponent={() => OvertimeSettingsScreen} />
+            <Stack.Screen name="WorkplaceRules" getComponent={() => WorkplaceRulesScreen} />
+            <Stack.Screen name="WorkplaceRule" getComponent={() => WorkplaceRuleScreen} />
+            <Stack.Screen name="PensionRate" getComponent={() => PensionRateScreen} />
+            <Stack.Screen name="OpeningTaxBases" getComponent={() => OpeningTaxBasesScreen} />
+            <Stack.Screen name="OpeningTaxBaseForm" getComponent={() => OpeningTaxBaseFormScreen} />
             <Stack.Group {...sheets}>
-              <Stack.Screen name="DayEntry" component={DayEntryScreen} getId={({ params }) => params.date} />
-              <Stack.Screen name="Export" component={ExportScreen} />
+              <Stack.Screen
+                name="DayEntry"
+                getComponent={() => DayEntryScreen}
+                getId={({ params }) => params.date}
+              />
+              <Stack.Screen name="Export" getComponent={() => ExportScreen} />
             </Stack.Group>
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="BackupExport" component={BackupExportScreen} />
-        <Stack.Screen name="BackupRestore" component={BackupRestoreScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="BackupExport" getComponent={() => BackupExportScreen} />
+        <Stack.Screen name="BackupRestore" getComponent={() => BackupRestoreScreen} />
         <Stack.Group {...sheets}>
-          <Stack.Screen name="BackupConfirmation" component={BackupConfirmationScreen} />
+          <Stack.Screen name="BackupConfirmation" getComponent={() => BackupConfirmationScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -18,9 +18,9 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Tabs.Screen name="Month" component={MonthScreen} />
-      <Tabs.Screen name="Reports" component={ReportsScreen} />
-      <Tabs.Screen name="Reference" component={ReferenceScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Reports" getComponent={() => ReportsScreen} />
+      <Tabs.Screen name="Reference" getComponent={() => ReferenceScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }
