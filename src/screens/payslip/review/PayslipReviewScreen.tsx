@@ -56,6 +56,14 @@ function OtherMonthNotice({ month, payslipMonth, onSwitch }: OtherMonthNoticePro
   );
 }
 
+/** A component of its own, so that a change of focus does not render every field again. */
+function DiscardGuard({ isDirty }: { isDirty: boolean }): null {
+  // Saving the result removes this screen from below it, which must not ask.
+  const isFocused = useIsFocused();
+  useDiscardGuard(isDirty && isFocused);
+  return null;
+}
+
 export function PayslipReviewScreen({ navigation, route }: ScreenProps<'PayslipReview'>): ReactNode {
   const { month, source, payslip } = route.params;
   const translator = useTranslator();
@@ -64,9 +72,6 @@ export function PayslipReviewScreen({ navigation, route }: ScreenProps<'PayslipR
   const saveRecords = useSaveRecords();
   const review = useReviewForm(payslip);
   const { form, uncertainKeys, mappings } = review;
-  // Saving the result removes this screen from below it, which must not ask.
-  const isFocused = useIsFocused();
-  useDiscardGuard(form.formState.isDirty && isFocused);
 
   function compareAmounts(amounts: SlipAmounts): void {
     if (!isCalculated(ledgerMonth)) {
@@ -114,6 +119,7 @@ export function PayslipReviewScreen({ navigation, route }: ScreenProps<'PayslipR
           {t(source === 'manual' ? 'payslip.review.manualIntro' : 'payslip.review.intro')}
         </Text>
       )}
+      <DiscardGuard isDirty={form.formState.isDirty} />
       <LineFields payslip={payslip} review={review} />
       {payslip.unmatchedLines.length > 0 && <UnmatchedLines lines={payslip.unmatchedLines} review={review} />}
     </Screen>

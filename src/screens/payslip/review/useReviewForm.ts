@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -41,8 +41,12 @@ export function useReviewForm(payslip: ParsedPayslip): ReviewForm {
   const translator = useTranslator();
   const formatValue = (value: ParsedValue | undefined): string =>
     value === undefined ? '' : translator.formatMoney(value.amount).replace('₺', '');
+  const resolver = useMemo(() => {
+    const amountField = createOptionalField(createAmountField(translator));
+    return zodResolver(z.object(mapLineKeys(() => amountField)));
+  }, [translator]);
   const form = useForm<LineTexts, unknown, LineAmounts>({
-    resolver: zodResolver(z.object(mapLineKeys(() => createOptionalField(createAmountField(translator))))),
+    resolver,
     defaultValues: mapLineKeys((key) => formatValue(payslip.lines[key])),
   });
   const [uncertainKeys, setUncertainKeys] = useState<PayslipLineKey[]>(() =>
