@@ -12,12 +12,17 @@ export async function throttleCpu(page) {
 export async function installPaintProbe(page) {
   await page.addInitScript(() => {
     window.waitForPaint = (selector, text = '') =>
-      new Promise((resolve) => {
+      new Promise((resolve, reject) => {
+        const timeoutId = setTimeout(
+          () => reject(new Error(`${selector} did not show "${text}" within 20 s`)),
+          20_000,
+        );
         const isShown = (element) =>
           element.textContent.includes(text) && element.closest('[aria-hidden=true]') === null;
         const observer = new MutationObserver(() => {
           if ([...document.querySelectorAll(selector)].some(isShown)) {
             observer.disconnect();
+            clearTimeout(timeoutId);
             // A message posted from an animation frame is handled after that frame is painted.
             requestAnimationFrame(() => {
               const channel = new MessageChannel();

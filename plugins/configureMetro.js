@@ -4,6 +4,9 @@
  */
 const UNUSED_ICON_FAMILIES = /@expo[\\/]vector-icons[\\/](?!Ionicons)[A-Z]\w+\.js$/;
 
+/** react-native-calendars requires Moment as an optional dependency of its agenda, which the app does not use. */
+const MOMENT = /node_modules[\\/]moment[\\/]/;
+
 /** Applies the settings that the production and dev entry points share. */
 module.exports = function configureMetro(config) {
   const getDefaultTransformOptions = config.transformer.getTransformOptions;
@@ -13,6 +16,6 @@ module.exports = function configureMetro(config) {
     return { ...options, transform: { ...options.transform, inlineRequires: true } };
   };
   config.resolver.sourceExts.push('sql');
-  config.resolver.blockList.push(UNUSED_ICON_FAMILIES);
+  config.resolver.blockList.push(UNUSED_ICON_FAMILIES, MOMENT);
   return config;
 };

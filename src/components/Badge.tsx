@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
@@ -13,7 +13,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, color, icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, color, icon }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = color === 'onPrimary' ? colors.heroOverlay : colors[color].tint;
   return (
@@ -24,7 +24,7 @@ export function Badge({ label, color, icon }: BadgeProps): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-import { useTheme } from '../theme/theme';
+import { createStyles, useTintStyles } from '../theme/theme';
 import { CARD_SHADOW, type Hue, RADII, SPACING } from '../theme/tokens';
 
 export interface CardProps extends ViewProps {
@@ -10,13 +10,12 @@ export interface CardProps extends ViewProps {
 }
 
 export function Card({ hue, style, ...viewProps }: CardProps): ReactNode {
-  const { colors } = useTheme();
-  const surface = hue
-    ? { backgroundColor: colors[hue].tint }
-    : { backgroundColor: colors.card, boxShadow: CARD_SHADOW };
-  return <View style={[styles.card, surface, style]} {...viewProps} />;
+  const styles = useStyles();
+  const tints = useTintStyles();
+  return <View style={[styles.card, hue ? tints[hue] : styles.raised, style]} {...viewProps} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { padding: SPACING.lg, gap: SPACING.md, borderRadius: RADII.card },
-});
+  raised: { backgroundColor: colors.card, boxShadow: CARD_SHADOW },
+}));

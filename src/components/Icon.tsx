@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
 import { useTheme } from '../theme/theme';
 import { resolveTextColor, type TextColor } from './Text';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the text or the control beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'secondary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'secondary' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={resolveTextColor(colors, color)} />;
-}
+});

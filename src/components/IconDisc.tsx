@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
@@ -11,14 +11,14 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({ icon, hue, size = 38 }: IconDiscProps): ReactNode {
+export const IconDisc = memo(function IconDisc({ icon, hue, size = 38 }: IconDiscProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[hue].tint }]}>
       <Icon name={icon} size={Math.round(size / 2)} color={hue} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
@@ -13,7 +13,7 @@ interface StatTileProps {
   label: string;
 }
 
-export function StatTile({ icon, hue, value, label }: StatTileProps): ReactNode {
+export const StatTile = memo(function StatTile({ icon, hue, value, label }: StatTileProps): ReactNode {
   const { colors, hasLargeText } = useTheme();
   return (
     <View
@@ -33,7 +33,7 @@ export function StatTile({ icon, hue, value, label }: StatTileProps): ReactNode 
       </Text>
     </View>
   );
-}
+});
 
 export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
@@ -16,7 +16,7 @@ export interface ValueRowProps {
 }
 
 /** One line of a breakdown: a label and a right-aligned value. */
-export function ValueRow({
+export const ValueRow = memo(function ValueRow({
   label,
   detail,
   value,
@@ -51,7 +51,7 @@ export function ValueRow({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -23,8 +23,11 @@ export function useSaveAndClose(hasUnsavedText: boolean, onKeepEditing?: KeepEdi
 
   return async (change, options) => {
     const isChangeSaved = await saveRecords(change, { ...options, isFinal: true });
-    if (isChangeSaved) {
+    if (isChangeSaved && hasUnsavedText) {
+      // The guard is released by a render, after which the effect above goes back.
       setIsSaved(true);
+    } else if (isChangeSaved && navigation.isFocused()) {
+      navigation.goBack();
     }
     return isChangeSaved;
   };

@@ -36,7 +36,14 @@ const HOLIDAY_NAME_SEPARATOR = ' / ';
 export function createTranslator(language: Language): Translator {
   const i18n = new I18n({ tr, en }, { locale: language });
   const numberFormat = createNumberFormat(language);
-  const t: Translator['t'] = (key, parameters) => i18n.t(key, parameters);
+  // A lookup in i18n-js is slow, and a calendar repeats the same few for every day.
+  const messages = new Map<string, string>();
+  const t: Translator['t'] = (key, parameters) => {
+    const cacheKey = parameters === undefined ? key : key + JSON.stringify(parameters);
+    const message = messages.get(cacheKey) ?? i18n.t<string>(key, parameters);
+    messages.set(cacheKey, message);
+    return message;
+  };
   const translateHoliday = (name: string): string =>
     language === 'tr' ? name : (HOLIDAY_NAMES[name] ?? name);
   return {

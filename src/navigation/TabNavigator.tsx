@@ -16,7 +16,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Month" component={MonthScreen} />
       <Tabs.Screen name="Reports" getComponent={() => ReportsScreen} />
       <Tabs.Screen name="Reference" getComponent={() => ReferenceScreen} />

@@ -1,6 +1,6 @@
 import { countWorkedDays, summarizeAttendance } from './attendance';
 import { calculateMonth } from './calculateMonth';
-import { getMonthKey, getMonthNumber, type MonthKey, shiftMonth } from './dates';
+import { type DateKey, getMonthKey, getMonthNumber, type MonthKey, shiftMonth } from './dates';
 import { expandItem, isBonusCategory, listItemOccurrences } from './items';
 import { memoizeByObject } from './memoize';
 import type { Kurus } from './money';
@@ -74,6 +74,10 @@ export class Ledger {
   /** Returns every stored entry of `month`, including those before the employment start. */
   getDays(month: MonthKey): DayEntry[] {
     return this.daysByMonth.get(month) ?? [];
+  }
+
+  findDay(date: DateKey): DayEntry | undefined {
+    return this.getDays(getMonthKey(date)).find((day) => day.date === date);
   }
 
   /** Returns the stored attendance of a closed month, and otherwise that of its entries. */

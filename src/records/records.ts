@@ -110,6 +110,11 @@ export function subtractRows<Element>(rows: Element[], otherRows: Element[]): El
   if (rows === otherRows) {
     return [];
   }
-  const otherRowSet = new Set(otherRows);
-  return rows.filter((row) => !otherRowSet.has(row));
+  // An edit usually leaves years of earlier rows in position, so those need no set.
+  const firstDifferenceIndex = rows.findIndex((row, index) => row !== otherRows[index]);
+  if (firstDifferenceIndex === -1) {
+    return [];
+  }
+  const otherRowSet = new Set(otherRows.slice(firstDifferenceIndex));
+  return rows.slice(firstDifferenceIndex).filter((row) => !otherRowSet.has(row));
 }

@@ -14,13 +14,13 @@ import type { Services } from '../services/services';
 import { calendarSlice } from './calendarSlice';
 import { entitlementSlice } from './entitlementSlice';
 import { preferencesSlice } from './preferencesSlice';
-import { recordsSlice } from './recordsSlice';
+import { reduceRecords } from './recordsSlice';
 
 const rootReducer = combineReducers({
   calendar: calendarSlice.reducer,
   entitlement: entitlementSlice.reducer,
   preferences: preferencesSlice.reducer,
-  records: recordsSlice.reducer,
+  records: reduceRecords,
   taxTables: (tables: TaxTables = {}) => tables,
 });
 

@@ -1,19 +1,16 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { type Action, createAction } from '@reduxjs/toolkit';
 
 import type { MonthKey } from '../payroll/dates';
 import { applyChange } from '../records/applyChange';
 import { createChangeContext, EMPTY_RECORDS, type Records, type RecordsChange } from '../records/records';
 import type { AppThunk } from './createStore';
 
-export const recordsSlice = createSlice({
-  name: 'records',
-  initialState: EMPTY_RECORDS,
-  reducers: {
-    setRecords: (_state, action: PayloadAction<Records>) => action.payload,
-  },
-});
+const setRecords = createAction<Records>('records/set');
 
-const { setRecords } = recordsSlice.actions;
+/** A plain reducer: the records are replaced whole, and Immer would walk every row of them. */
+export function reduceRecords(records: Records = EMPTY_RECORDS, action: Action): Records {
+  return setRecords.match(action) ? action.payload : records;
+}
 
 export function loadRecords(): AppThunk {
   return async (dispatch, _getState, { repository }) => {

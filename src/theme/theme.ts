@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { memoizeByObject } from '../payroll/memoize';
-import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
+import { type Colors, DARK_COLORS, type Hue, HUES, LIGHT_COLORS } from './tokens';
 
 export interface Theme {
   isDark: boolean;
@@ -32,3 +32,12 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return getStyles(useTheme());
   };
 }
+
+/** The tinted background of each hue. */
+export const useTintStyles = createStyles(
+  ({ colors }) =>
+    Object.fromEntries(HUES.map((hue) => [hue, { backgroundColor: colors[hue].tint }])) as Record<
+      Hue,
+      ViewStyle
+    >,
+);

@@ -1,4 +1,5 @@
-export type Hue = 'blue' | 'indigo' | 'orange' | 'green' | 'teal' | 'red' | 'gray';
+export const HUES = ['blue', 'indigo', 'orange', 'green', 'teal', 'red', 'gray'] as const;
+export type Hue = (typeof HUES)[number];
 
 interface HueColors {
   /** Passes WCAG AA as text on `tint`, on a card and on the background. */

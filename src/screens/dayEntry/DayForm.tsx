@@ -11,7 +11,6 @@ import { Notice } from '../../components/Notice';
 import { Sheet, type SheetTitles } from '../../components/Sheet';
 import { TextInput } from '../../components/TextInput';
 import { createDecimalField, createOptionalField } from '../../forms/fields';
-import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { ScreenProps } from '../../navigation/routes';
 import { getDefaultOvertimeType } from '../../payroll/attendance';
@@ -19,6 +18,8 @@ import type { DateKey } from '../../payroll/dates';
 import { DAY_STATUSES, type DayEntry } from '../../payroll/types';
 import { deleteDay, saveDay } from '../../records/dayChanges';
 import { LIMITS, MAX_NOTE_LENGTH } from '../../records/fieldSchemas';
+import { useAppStore } from '../../store/hooks';
+import { selectLedger } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { type DayDraft, toDayEntry } from './dayDraft';
 import { DayEffectRow } from './DayEffectRow';
@@ -37,7 +38,10 @@ export function DayForm({ date, titles, savedEntry, initialDraft }: DayFormProps
   const navigation = useNavigation<ScreenProps<'DayEntry'>['navigation']>();
   const translator = useTranslator();
   const { t, formatNumber, formatDayAndMonth } = translator;
-  const { records, tables } = useLedger();
+  const store = useAppStore();
+  // Only this form's own save can change the records while it is open, and that closes it.
+  const [ledger] = useState(() => selectLedger(store.getState()));
+  const { records, tables } = ledger;
   const [draft, setDraft] = useState<DayDraft>(
     () =>
       initialDraft ?? {
@@ -102,7 +106,7 @@ export function DayForm({ date, titles, savedEntry, initialDraft }: DayFormProps
           onPress={() => navigation.replace('DateRange', { firstDate: date, status })}
         />
       )}
-      <DayEffectRow entry={entry} />
+      <DayEffectRow ledger={ledger} entry={entry} />
       <Card style={styles.note}>
         <Icon name="create-outline" />
         <TextInput

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -6,24 +6,23 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { DateKey } from '../../payroll/dates';
-import { createStyles, useTheme } from '../../theme/theme';
+import { createStyles, useTintStyles } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
 import type { DayMark } from './dayMarks';
 
-interface DayCellSettings {
+export interface DayCellSettings {
   openDay: (date: DateKey) => void;
   openRange: (firstDate: DateKey) => void;
   /** The longest hours text that fits a cell with its unit. */
   maxHoursTextLength: number;
 }
 
-export const DayCellContext = createContext<DayCellSettings | null>(null);
-
-export function DayCell({ mark }: { mark: DayMark }): ReactNode {
-  const { date, dayOfMonth, accessibilityLabel, isToday, isMuted, hasNote, hue, icon, hours } = mark;
-  const { openDay, openRange, maxHoursTextLength } = use(DayCellContext)!;
+/** Memoized on flat props, so that a save renders only the cell that changed. */
+export const DayCell = memo(function DayCell(props: DayMark & DayCellSettings): ReactNode {
+  const { date, dayOfMonth, accessibilityLabel, isToday, isMuted, hasNote, hue, icon, hours } = props;
+  const { openDay, openRange, maxHoursTextLength } = props;
   const { formatHoursShort, formatNumber } = useTranslator();
-  const { colors } = useTheme();
+  const tints = useTintStyles();
   const styles = useStyles();
 
   function formatCellHours(value: number): string {
@@ -37,7 +36,7 @@ export function DayCell({ mark }: { mark: DayMark }): ReactNode {
       onPress={() => openDay(date)}
       onLongPress={() => openRange(date)}
       hitSlop={2}
-      style={[styles.cell, hue && { backgroundColor: colors[hue].tint }]}
+      style={[styles.cell, hue && tints[hue]]}
     >
       <Text
         weight={isToday ? 'bold' : 'regular'}
@@ -57,7 +56,7 @@ export function DayCell({ mark }: { mark: DayMark }): ReactNode {
       {isToday && <View style={styles.todayRing} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, fontScale }) => ({
   cell: {

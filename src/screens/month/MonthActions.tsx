@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -14,7 +14,12 @@ interface MonthActionsProps {
   onShowMonth: (month: MonthKey) => void;
 }
 
-export function MonthActions({ month, state, today, onShowMonth }: MonthActionsProps): ReactNode {
+export const MonthActions = memo(function MonthActions({
+  month,
+  state,
+  today,
+  onShowMonth,
+}: MonthActionsProps): ReactNode {
   const navigation = useNavigation();
   const { t } = useTranslator();
   const currentMonth = getMonthKey(today);
@@ -48,4 +53,4 @@ export function MonthActions({ month, state, today, onShowMonth }: MonthActionsP
       )}
     </ButtonRow>
   );
-}
+});

@@ -1,45 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { createContext, memo, type ReactNode, use, useEffect, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Calendar, type DateData, LocaleConfig } from 'react-native-calendars';
 
 import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
-import { createDateKey, type DateKey, type MonthKey } from '../../payroll/dates';
+import { createDateKey, type DateKey, getYear, listMonthsInYear, type MonthKey } from '../../payroll/dates';
 import { useTheme } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
-import { DayCell, DayCellContext } from './DayCell';
-import { createDayMarks, type DayMark } from './dayMarks';
+import { DayCell, type DayCellSettings } from './DayCell';
+import { createDayMark, type DayMark } from './dayMarks';
+import { WeekdayHeader } from './WeekdayHeader';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 const MIN_WIDTH_FOR_LONG_HOURS = 375;
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1.5 };
 
-function WeekdayHeader(): ReactNode {
-  const { formatWeekday } = useTranslator();
-  return (
-    <View aria-hidden style={styles.weekdays}>
-      {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-        <Text
-          key={weekday}
-          variant="micro"
-          color="secondary"
-          align="center"
-          maxScale={1.3}
-          style={styles.weekday}
-        >
-          {formatWeekday(weekday, 'abbreviated')}
-        </Text>
-      ))}
-    </View>
-  );
+const CalendarContext = createContext<{
+  getMark: (date: DateKey) => DayMark;
+  settings: DayCellSettings;
+} | null>(null);
+
+function CalendarDay({ date }: { date?: DateData }): ReactNode {
+  const { getMark, settings } = use(CalendarContext)!;
+  return <DayCell {...getMark(date!.dateString)} {...settings} />;
 }
 
-/** The calendar passes each value of `markedDates` through as `marking`. */
-const CalendarDay: CalendarProps['dayComponent'] = ({ marking }) => <DayCell mark={marking as DayMark} />;
+/** Keeps its cells mounted from month to month. They read their marks from the context. */
+const MonthGrid = memo(function MonthGrid({ month }: { month: MonthKey }): ReactNode {
+  const { formatMonthName } = useTranslator();
+  // The calendar announces each new month to screen readers with these names.
+  useEffect(() => {
+    LocaleConfig.locales[''].monthNames = listMonthsInYear(getYear(month)).map((key) => formatMonthName(key));
+  }, [formatMonthName, month]);
+  return (
+    <Calendar
+      initialDate={createDateKey(month, 1)}
+      firstDay={1}
+      hideExtraDays
+      dayComponent={CalendarDay}
+      customHeader={WeekdayHeader}
+      theme={CALENDAR_THEME}
+    />
+  );
+});
 
 export function MonthCalendar({ month, today }: { month: MonthKey; today: DateKey }): ReactNode {
   const navigation = useNavigation();
@@ -49,11 +53,7 @@ export function MonthCalendar({ month, today }: { month: MonthKey; today: DateKe
   const { fontScale } = useTheme();
   const hasWideCells = useWindowDimensions().width >= MIN_WIDTH_FOR_LONG_HOURS && fontScale <= 1;
 
-  const marks = useMemo(
-    () => createDayMarks(ledger, month, today, translator),
-    [ledger, month, today, translator],
-  );
-  const cellSettings = useMemo(
+  const settings = useMemo(
     () => ({
       openDay: (date: DateKey) => navigation.navigate('DayEntry', { date }),
       openRange(firstDate: DateKey) {
@@ -65,26 +65,20 @@ export function MonthCalendar({ month, today }: { month: MonthKey; today: DateKe
     [navigation, playHaptic, hasWideCells],
   );
 
+  const context = useMemo(
+    () => ({ getMark: (date: DateKey) => createDayMark(ledger, date, today, translator), settings }),
+    [ledger, today, translator, settings],
+  );
+
   return (
     <Card style={styles.card}>
-      <DayCellContext value={cellSettings}>
-        <Calendar
-          key={month}
-          current={createDateKey(month, 1)}
-          firstDay={1}
-          hideExtraDays
-          markedDates={marks}
-          dayComponent={CalendarDay}
-          customHeader={WeekdayHeader}
-          theme={CALENDAR_THEME}
-        />
-      </DayCellContext>
+      <CalendarContext value={context}>
+        <MonthGrid month={month} />
+      </CalendarContext>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 2, paddingTop: 10, paddingBottom: 6 },
-  weekdays: { flexDirection: 'row', marginBottom: SPACING.xs },
-  weekday: { flex: 1 },
 });

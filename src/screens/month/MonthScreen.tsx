@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { AdSlot } from '../../components/AdSlot';
 import { Button } from '../../components/Button';
@@ -17,7 +17,7 @@ import { describeRefusal } from '../../locales/describeRefusal';
 import { getMonthKey, type MonthKey, shiftMonth } from '../../payroll/dates';
 import { isCalculated } from '../../payroll/ledger';
 import { showMonth } from '../../store/calendarSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectSelectedMonth, selectToday } from '../../store/selectors';
 import { EstimateCard } from './EstimateCard';
 import { ItemsSummary } from './ItemsSummary';
@@ -27,8 +27,21 @@ import { MonthCounts } from './MonthCounts';
 
 const SWIPE_DISTANCE = 48;
 
+function createSwipeGesture(stepMonth: (monthCount: number) => void): PanGesture {
+  return Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-16, 16])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) {
+        stepMonth(translationX < 0 ? 1 : -1);
+      }
+    });
+}
+
 export function MonthScreen(): ReactNode {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const playHaptic = useHaptics();
   const translator = useTranslator();
   const { t, formatMonth, formatDate } = translator;
@@ -38,34 +51,29 @@ export function MonthScreen(): ReactNode {
   const ledgerMonth = ledger.getMonth(month);
   const { state } = ledgerMonth;
 
-  function selectMonth(newMonth: MonthKey): void {
-    playHaptic('selection');
-    dispatch(showMonth(newMonth));
-  }
+  const selectMonth = useCallback(
+    (newMonth: MonthKey) => {
+      playHaptic('selection');
+      dispatch(showMonth(newMonth));
+    },
+    [dispatch, playHaptic],
+  );
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-16, 16])
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) {
-        selectMonth(shiftMonth(month, translationX < 0 ? 1 : -1));
-      }
-    });
+  const stepMonth = useCallback(
+    (monthCount: number) => selectMonth(shiftMonth(selectSelectedMonth(store.getState()), monthCount)),
+    [selectMonth, store],
+  );
 
-  const arrows = (
-    <>
-      <IconButton
-        icon="chevron-back"
-        label={t('common.previousMonth')}
-        onPress={() => selectMonth(shiftMonth(month, -1))}
-      />
-      <IconButton
-        icon="chevron-forward"
-        label={t('common.nextMonth')}
-        onPress={() => selectMonth(shiftMonth(month, 1))}
-      />
-    </>
+  const swipe = useMemo(() => createSwipeGesture(stepMonth), [stepMonth]);
+
+  const arrows = useMemo(
+    () => (
+      <>
+        <IconButton icon="chevron-back" label={t('common.previousMonth')} onPress={() => stepMonth(-1)} />
+        <IconButton icon="chevron-forward" label={t('common.nextMonth')} onPress={() => stepMonth(1)} />
+      </>
+    ),
+    [stepMonth, t],
   );
 
   return (

@@ -1,12 +1,6 @@
 import type { IconName } from '../../components/Icon';
 import type { Translator } from '../../locales/translator';
-import {
-  type DateKey,
-  getDayOfMonth,
-  getWeekday,
-  listDatesInMonth,
-  type MonthKey,
-} from '../../payroll/dates';
+import { type DateKey, getDayOfMonth, getWeekday } from '../../payroll/dates';
 import type { Ledger } from '../../payroll/ledger';
 import { findHoliday, type Holiday } from '../../payroll/taxTables';
 import type { DayEntry } from '../../payroll/types';
@@ -37,38 +31,31 @@ function getAppearance(entry?: DayEntry, holiday?: Holiday): Pick<DayMark, 'hue'
   return holiday === undefined ? {} : { hue: 'indigo', icon: holiday.half ? 'flag-outline' : 'flag' };
 }
 
-export function createDayMarks(
+export function createDayMark(
   ledger: Ledger,
-  month: MonthKey,
+  date: DateKey,
   today: DateKey,
   translator: Translator,
-): Record<DateKey, DayMark> {
+): DayMark {
   const { t, formatDayTitle, formatHolidayName, formatHours } = translator;
   const { weeklyRestDay, employmentStart } = ledger.records.profile;
-  const entries = ledger.getDays(month);
-  const overtimeLabel = t('month.counts.overtime');
-
-  function createDayMark(date: DateKey): DayMark {
-    const entry = entries.find((day) => day.date === date);
-    const holiday = findHoliday(ledger.tables, date);
-    const labelParts = [
-      formatDayTitle(date),
-      date === today && t('month.today'),
-      holiday && formatHolidayName(holiday.name),
-      entry && entry.status !== 'worked' && t(`payroll.dayStatuses.${entry.status}`),
-      entry && entry.otHours > 0 && `${overtimeLabel} ${formatHours(entry.otHours)}`,
-      entry?.note && t('month.hasNote'),
-    ];
-    return {
-      date,
-      dayOfMonth: getDayOfMonth(date),
-      accessibilityLabel: labelParts.filter(Boolean).join(', '),
-      isToday: date === today,
-      isMuted: date < employmentStart || (getWeekday(date) === weeklyRestDay && !entry && !holiday),
-      hasNote: Boolean(entry?.note),
-      ...getAppearance(entry, holiday),
-    };
-  }
-
-  return Object.fromEntries(listDatesInMonth(month).map((date) => [date, createDayMark(date)]));
+  const entry = ledger.findDay(date);
+  const holiday = findHoliday(ledger.tables, date);
+  const labelParts = [
+    formatDayTitle(date),
+    date === today && t('month.today'),
+    holiday && formatHolidayName(holiday.name),
+    entry && entry.status !== 'worked' && t(`payroll.dayStatuses.${entry.status}`),
+    entry && entry.otHours > 0 && `${t('month.counts.overtime')} ${formatHours(entry.otHours)}`,
+    entry?.note && t('month.hasNote'),
+  ];
+  return {
+    date,
+    dayOfMonth: getDayOfMonth(date),
+    accessibilityLabel: labelParts.filter(Boolean).join(', '),
+    isToday: date === today,
+    isMuted: date < employmentStart || (getWeekday(date) === weeklyRestDay && !entry && !holiday),
+    hasNote: Boolean(entry?.note),
+    ...getAppearance(entry, holiday),
+  };
 }

@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { useTranslator } from '../../hooks/useTranslator';
+import { SPACING } from '../../theme/tokens';
+
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+const WeekdayNames = memo(function WeekdayNames(): ReactNode {
+  const { formatWeekday } = useTranslator();
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+        <Text
+          key={weekday}
+          variant="micro"
+          color="secondary"
+          align="center"
+          maxScale={1.3}
+          style={styles.weekday}
+        >
+          {formatWeekday(weekday, 'abbreviated')}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+/** The calendar's header. It drops the calendar's props, which change with every month. */
+export function WeekdayHeader(): ReactNode {
+  return <WeekdayNames />;
+}
+
+const styles = StyleSheet.create({
+  weekdays: { flexDirection: 'row', marginBottom: SPACING.xs },
+  weekday: { flex: 1 },
+});
