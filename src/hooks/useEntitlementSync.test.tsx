@@ -6,12 +6,12 @@ import { press, renderApp } from '../../test/renderApp';
 
 async function expectPro() {
   await press('Settings', 'tab');
-  expect(screen.getByText('Active')).toBeOnTheScreen();
+  expect(screen.getByText('Every feature is unlocked')).toBeOnTheScreen();
 }
 
 async function expectFreeTier() {
   await press('Settings', 'tab');
-  expect(screen.queryByText('Active')).toBeNull();
+  expect(screen.getByText('Payslip check, severance and more')).toBeOnTheScreen();
 }
 
 async function returnToForeground() {
