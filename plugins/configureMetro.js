@@ -1,8 +1,8 @@
 /**
- * toastify-react-native requires ten icon families as optional dependencies, which adds 2.6 MB of fonts. The app
+ * toastify-react-native requires ten icon families as optional dependencies, with their fonts and glyph maps. The app
  * draws its own toasts with Ionicons, so the other families are left out.
  */
-const UNUSED_ICON_FAMILIES = /@expo[\\/]vector-icons[\\/](?!Ionicons)[A-Z]\w+\.js$/;
+const UNUSED_ICON_FAMILIES = /(@expo[\\/]|react-native-)vector-icons[\\/](?!Ionicons)[A-Z]\w+\.js$/;
 
 /** react-native-calendars requires Moment as an optional dependency of its agenda, which the app does not use. */
 const MOMENT = /node_modules[\\/]moment[\\/]/;
