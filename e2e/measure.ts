@@ -38,7 +38,7 @@ export async function installPaintProbe(page) {
 
 /** Returns the milliseconds from a click on `control` to the painted frame in which `selector` shows `text`. */
 export async function measureTap(control, selector, text) {
-  await control.page().waitForTimeout(300);
+  await control.page().waitForTimeout(200);
   return control.evaluate(
     async (element, expected) => {
       const paintTime = window.waitForPaint(expected.selector, expected.text);
