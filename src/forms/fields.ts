@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Translator } from '../locales/translator';
 import type { DateKey } from '../payroll/dates';
 import { LIMITS, type NumberLimits } from '../records/fieldSchemas';
-import { parseAmount, parseDecimal, type ParseResult } from './parseNumber';
+import { parseAmount, parseDecimal, type ParseResult, parseSignedAmount } from './parseNumber';
 
 /** Converts the text of a field to a number, or reports a translated message at the field. */
 export type NumberField = z.ZodType<number, string>;
@@ -37,11 +37,11 @@ function createNumberField({ t }: Translator, options: NumberFieldOptions): Numb
   });
 }
 
-/** Outputs kuruş. */
-export function createAmountField(translator: Translator): NumberField {
+/** Outputs kuruş. A negative amount is accepted only when `isSigned` is true. */
+export function createAmountField(translator: Translator, { isSigned = false } = {}): NumberField {
   return createNumberField(translator, {
-    parse: parseAmount,
-    limits: LIMITS.amount,
+    parse: isSigned ? parseSignedAmount : parseAmount,
+    limits: isSigned ? { min: -LIMITS.amount.max, max: LIMITS.amount.max } : LIMITS.amount,
     formatLimit: (limit) => translator.formatMoney(limit, { hideKurus: true }),
     invalidMessage: translator.t('common.validation.invalidAmount'),
   });

@@ -1,4 +1,4 @@
-import { parseAmount, parseDecimal } from './parseNumber';
+import { parseAmount, parseDecimal, parseSignedAmount } from './parseNumber';
 
 test.each([
   ['7.100', 710_000],
@@ -33,6 +33,24 @@ test.each([
   [',', 'invalid'],
 ])('refuses the amount %j as %s', (text, expected) => {
   expect(parseAmount(text)).toEqual({ error: expected });
+});
+
+test.each([
+  ['1.250,50', 125_050],
+  ['-1.250,50', -125_050],
+  ['−₺1,250.50', -125_050],
+  ['₺ - 500', -50_000],
+  ['-0', 0],
+])('reads the signed amount %j as %d kuruş', (text, expected) => {
+  expect(parseSignedAmount(text)).toEqual({ value: expected });
+});
+
+test.each([
+  ['-', 'invalid'],
+  ['--500', 'invalid'],
+  ['-0,500', 'tooManyDecimals'],
+])('refuses the signed amount %j as %s', (text, expected) => {
+  expect(parseSignedAmount(text)).toEqual({ error: expected });
 });
 
 test.each([

@@ -49,6 +49,20 @@ export function parseAmount(typedText: string): ParseResult {
   return { value: amount };
 }
 
+/** Reads an amount like `parseAmount`, and also accepts one leading minus sign. */
+export function parseSignedAmount(typedText: string): ParseResult {
+  const text = typedText.replace(IGNORED_AMOUNT_TEXT, '');
+  if (!LEADING_MINUS.test(text)) {
+    return parseAmount(text);
+  }
+  const { value, error } = parseAmount(text.replace(LEADING_MINUS, ''));
+  if (error !== undefined) {
+    return { error: error === 'tooManyDecimals' ? error : 'invalid' };
+  }
+  // Negating zero would return -0.
+  return { value: value === 0 ? 0 : -value };
+}
+
 /** Reads hours, a multiplier, a percentage or a count. These are below 1,000, so any separator is a decimal mark. */
 export function parseDecimal(typedText: string): ParseResult {
   const text = typedText.replace(/\s|saat|sa|gün|[%x×]/gi, '');

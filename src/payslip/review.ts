@@ -11,6 +11,11 @@ export const EMPTY_PAYSLIP: ParsedPayslip = {
   isUnemploymentMerged: false,
 };
 
+/** Only the net pay can be negative, when the deductions exceed the earnings. */
+export function isSignedLine(key: PayslipLineKey): boolean {
+  return key === 'net';
+}
+
 /**
  * Returns the value of the line `key` once `mappedLines` are assigned to it. A sum with a parsed amount is
  * uncertain, since that amount may be a total that already includes the parts.

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
 import { useTranslator } from '../../../hooks/useTranslator';
 import type { TranslationKey } from '../../../locales/translator';
+import { isSignedLine } from '../../../payslip/review';
 import type { PayslipLineKey } from '../../../payslip/types';
 import { createStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
@@ -21,6 +22,9 @@ const HINT_KEYS: Partial<Record<PayslipLineKey, TranslationKey>> = {
   stampDuty: 'payslip.review.hints.afterExemption',
   otherDeductions: 'payslip.review.hints.otherDeductions',
 };
+
+/** The decimal pad has no minus key on either platform. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface LineFieldProps {
   lineKey: PayslipLineKey;
@@ -63,7 +67,7 @@ export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode
               ref={ref}
               aria-label={label}
               variant="body"
-              inputMode="decimal"
+              keyboardType={isSignedLine(lineKey) ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
               returnKeyType="done"
               autoCorrect={false}
               placeholder={t('payslip.review.absent')}

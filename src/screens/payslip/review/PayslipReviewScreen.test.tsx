@@ -100,6 +100,22 @@ test('names the fault of an unreadable amount at its field', async () => {
   expect(screen.queryByText('Line by line')).toBeNull();
 });
 
+test('compares a negative net amount', async () => {
+  await openPayslipCheck();
+
+  await compareTypedLines({ 'Net take-home': '-1.250,50' });
+
+  expect(await screen.findByTestId('comparison-net')).toHaveTextContent(/Payslip −₺1,250.50/);
+});
+
+test('rejects a negative amount on a line other than the net', async () => {
+  await openPayslipCheck();
+
+  await compareTypedLines({ 'Income tax': '-500' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/negative/);
+});
+
 test('asks for an amount when every field is empty', async () => {
   await openPayslipCheck();
 

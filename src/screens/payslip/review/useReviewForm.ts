@@ -7,7 +7,7 @@ import { createAmountField, createOptionalField } from '../../../forms/fields';
 import { useTranslator } from '../../../hooks/useTranslator';
 import type { Kurus } from '../../../payroll/money';
 import type { SlipAmounts } from '../../../payslip/comparison';
-import { resolveMappedValue } from '../../../payslip/review';
+import { isSignedLine, resolveMappedValue } from '../../../payslip/review';
 import {
   type LabelMapping,
   PAYSLIP_LINE_KEYS,
@@ -42,8 +42,10 @@ export function useReviewForm(payslip: ParsedPayslip): ReviewForm {
   const formatValue = (value: ParsedValue | undefined): string =>
     value === undefined ? '' : translator.formatMoney(value.amount).replace('₺', '');
   const resolver = useMemo(() => {
-    const amountField = createOptionalField(createAmountField(translator));
-    return zodResolver(z.object(mapLineKeys(() => amountField)));
+    const fields = mapLineKeys((key) =>
+      createOptionalField(createAmountField(translator, { isSigned: isSignedLine(key) })),
+    );
+    return zodResolver(z.object(fields));
   }, [translator]);
   const form = useForm<LineTexts, unknown, LineAmounts>({
     resolver,
