@@ -44,7 +44,7 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
       return (
         <PlanCard key={plan} plan={plan} isHighlighted={isHighlighted}>
           <View style={styles.pricePlaceholder}>
-            <ActivityIndicator aria-label={t('pro.loadingPlans')} color={colors.secondaryText} />
+            <ActivityIndicator accessibilityLabel={t('pro.loadingPlans')} color={colors.secondaryText} />
           </View>
         </PlanCard>
       );

@@ -27,7 +27,7 @@ export function ReadProgress({ progress = INITIAL_PROGRESS, onCancel }: ReadProg
       {hasSeveralPages ? (
         <ProgressBar color="indigo" label={title} progress={(pageIndex + 1) / (pageCount + 1)} />
       ) : (
-        <ActivityIndicator aria-label={title} color={colors.indigo.text} />
+        <ActivityIndicator accessibilityLabel={title} color={colors.indigo.text} />
       )}
       <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
     </EmptyState>
