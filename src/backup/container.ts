@@ -18,7 +18,7 @@ const CHECKSUM_BYTE_COUNT = 32;
 export const SALT_BYTE_COUNT = IV_OFFSET - SALT_OFFSET;
 export const IV_BYTE_COUNT = HEADER_BYTE_COUNT - IV_OFFSET;
 export const ITERATION_COUNT = 600_000;
-/** Leaves room to raise `ITERATION_COUNT`, and bounds the time that a crafted file can occupy the phone. */
+/** Allows a higher `ITERATION_COUNT` later, and bounds the key derivation time of a crafted file. */
 const MAX_ITERATION_COUNT = 5_000_000;
 export const MAX_FILE_MEGABYTES = 20;
 

@@ -4,7 +4,7 @@ import { decryptPayload, encryptPayload } from './encryption';
 const PAYLOAD = Uint8Array.of(1, 2, 3);
 const { deriveKey } = nodeKeyDeriver;
 
-function encrypt(passphrase = 'abcdefgh') {
+function encryptTestPayload(passphrase = 'abcdefgh') {
   return encryptPayload(PAYLOAD, passphrase, deriveKey, nodeSecureRandom.getRandomBytes);
 }
 
@@ -14,17 +14,19 @@ test.each([
   ['a no-break space', 'iki kelime', 'iki\u00a0kelime'],
   ['outer whitespace', 'abcdefgh', ' abcdefgh\n'],
 ])('decrypts with %s', async (_title, exportPassphrase, importPassphrase) => {
-  expect(await decryptPayload(await encrypt(exportPassphrase), importPassphrase, deriveKey)).toEqual(PAYLOAD);
+  expect(
+    await decryptPayload(await encryptTestPayload(exportPassphrase), importPassphrase, deriveKey),
+  ).toEqual(PAYLOAD);
 });
 
 test('rejects a passphrase in another letter case', async () => {
-  await expect(decryptPayload(await encrypt(), 'Abcdefgh', deriveKey)).rejects.toMatchObject({
+  await expect(decryptPayload(await encryptTestPayload(), 'Abcdefgh', deriveKey)).rejects.toMatchObject({
     code: 'wrongPassphrase',
   });
 });
 
 test('rejects an altered ciphertext', async () => {
-  const container = await encrypt();
+  const container = await encryptTestPayload();
   container.ciphertext[0] ^= 1;
 
   await expect(decryptPayload(container, 'abcdefgh', deriveKey)).rejects.toThrow('Authentication failed');
@@ -46,11 +48,15 @@ test('authenticates the header independently of the key', async () => {
 });
 
 test.each(['salt', 'iv'])('uses a new %s for each backup', async (fieldName) => {
-  expect((await encrypt()).header[fieldName]).not.toEqual((await encrypt()).header[fieldName]);
+  expect((await encryptTestPayload()).header[fieldName]).not.toEqual(
+    (await encryptTestPayload()).header[fieldName],
+  );
 });
 
 test('does not report a failed key derivation as a wrong passphrase', async () => {
   const error = new Error('The WebView was reloaded');
 
-  await expect(decryptPayload(await encrypt(), 'abcdefgh', () => Promise.reject(error))).rejects.toBe(error);
+  await expect(
+    decryptPayload(await encryptTestPayload(), 'abcdefgh', () => Promise.reject(error)),
+  ).rejects.toBe(error);
 });

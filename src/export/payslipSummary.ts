@@ -51,7 +51,7 @@ function renderLines(translator: Translator, lines: PrintedLine[], check: Paysli
   );
 }
 
-/** Returns the HTML of a letter that asks the payroll office to look at the differences. It names nobody. */
+/** Returns the HTML of a letter that asks the payroll office to look at the differences. It contains no personal data. */
 export function renderPayslipSummary(translator: Translator, month: MonthKey, check: PayslipCheck): string {
   const { t, formatMonth } = translator;
   const { verdict, findings, inconsistencies } = check;

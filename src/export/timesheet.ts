@@ -65,7 +65,7 @@ export function listTimesheetRows(
   const { employmentStart } = ledger.findCalculation(month)?.input ?? ledger.records.profile;
   return listDatesInMonth(month).map((date) => {
     const isEmployed = date >= employmentStart;
-    const entry = ledger.getDays(month).find((day) => day.date === date);
+    const entry = ledger.findDay(date);
     const kind = isEmployed ? findDayKind(ledger, date, entry, today) : 'beforeEmployment';
     const overtime = isEmployed && entry?.otType ? { type: entry.otType, hours: entry.otHours } : undefined;
     return {

@@ -40,14 +40,14 @@ export interface Breakdown {
 export const BREAKDOWN_SECTIONS = ['earnings', 'statutory', 'other'] as const;
 
 /** Avoids negative zero. */
-function negate(amount: Kurus): Kurus {
+function negateAmount(amount: Kurus): Kurus {
   return 0 - amount;
 }
 
 function listItemLines({ input, result }: MonthCalculation, kind: ExpandedItem['kind']): BreakdownLine[] {
   return input.items.flatMap((item, index): BreakdownLine[] => {
     const amount = result.itemAmounts[index] ?? 0;
-    const signedAmount = kind === 'earning' ? amount : negate(amount);
+    const signedAmount = kind === 'earning' ? amount : negateAmount(amount);
     return item.kind === kind
       ? [
           {
@@ -71,7 +71,7 @@ function listEarningLines(calculation: MonthCalculation): BreakdownLine[] {
   if (cutDayCount > 0) {
     lines.push({
       key: 'absenceCut',
-      amount: negate(result.absenceCut),
+      amount: negateAmount(result.absenceCut),
       emphasis: 'normal',
       dayCount: cutDayCount,
     });
@@ -93,14 +93,19 @@ function listEarningLines(calculation: MonthCalculation): BreakdownLine[] {
 function listStatutoryLines({ input, result }: MonthCalculation): BreakdownLine[] {
   const { sgkWorkerRate, unemploymentRate } = getContributionRates(input);
   return [
-    { key: 'sgkWorker', amount: negate(result.sgkWorker), emphasis: 'normal', rate: sgkWorkerRate },
-    { key: 'unemployment', amount: negate(result.unemployment), emphasis: 'normal', rate: unemploymentRate },
-    { key: 'incomeTax', amount: negate(result.incomeTax), emphasis: 'normal' },
+    { key: 'sgkWorker', amount: negateAmount(result.sgkWorker), emphasis: 'normal', rate: sgkWorkerRate },
+    {
+      key: 'unemployment',
+      amount: negateAmount(result.unemployment),
+      emphasis: 'normal',
+      rate: unemploymentRate,
+    },
+    { key: 'incomeTax', amount: negateAmount(result.incomeTax), emphasis: 'normal' },
     { key: 'taxBase', amount: result.taxBase, emphasis: 'note' },
     { key: 'cumulativeBaseEnd', amount: result.cumulativeBaseEnd, emphasis: 'note' },
     { key: 'taxBeforeExemption', amount: result.taxBeforeExemption, emphasis: 'note' },
-    { key: 'minWageTaxExemption', amount: negate(result.minWageTaxExemption), emphasis: 'note' },
-    { key: 'stampDuty', amount: negate(result.stampDuty), emphasis: 'normal' },
+    { key: 'minWageTaxExemption', amount: negateAmount(result.minWageTaxExemption), emphasis: 'note' },
+    { key: 'stampDuty', amount: negateAmount(result.stampDuty), emphasis: 'normal' },
   ];
 }
 
@@ -110,7 +115,7 @@ function listOtherLines(calculation: MonthCalculation): BreakdownLine[] {
   if (input.rules.pensionRate > 0) {
     lines.push({
       key: 'pensionContribution',
-      amount: negate(result.pensionContribution),
+      amount: negateAmount(result.pensionContribution),
       emphasis: 'normal',
       rate: input.rules.pensionRate,
     });

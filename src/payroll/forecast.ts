@@ -2,7 +2,7 @@ import { type DateKey, getMonthKey, getYear, type MonthKey, shiftMonth } from '.
 import { type ForecastCause, listEntryCauses, listSalaryCauses } from './forecastCauses';
 import { Ledger } from './ledger';
 import { applyRate, type Kurus, sumBy } from './money';
-import { getLatestTableYear, projectTaxTables } from './projectedTables';
+import { findSubstituteTableYear, projectTaxTables } from './projectedTables';
 import type { TaxTables } from './taxTables';
 import type { MonthInput, OvertimeType, PayrollRecords, Salary } from './types';
 import { applyWorkPattern, getWorkPattern, type WorkPattern } from './workPattern';
@@ -101,7 +101,7 @@ export function calculateForecast(ledger: Ledger, months: MonthKey[], scenario?:
           ...(previous ? listSalaryCauses(current, previous) : []),
           ...(previousForecast ? listEntryCauses(current, previousForecast) : []),
         ],
-        substituteTableYear: getYear(month) in ledger.tables ? null : getLatestTableYear(ledger.tables),
+        substituteTableYear: findSubstituteTableYear(ledger.tables, getYear(month)),
       },
     ];
   });

@@ -3,6 +3,7 @@ import { getMonthNumber } from './dates';
 import { calculateMinWageTax } from './incomeTax';
 import { sumEnteredAmounts } from './items';
 import type { Kurus } from './money';
+import { isSameSalary } from './profile';
 import { type MonthCalculation, OVERTIME_TYPES, type Salary } from './types';
 
 /** A reason why a month's net pay differs from the previous month's. */
@@ -37,11 +38,7 @@ function listBracketCauses(current: MonthCalculation, previous: MonthCalculation
 export function listSalaryCauses(current: MonthCalculation, previous: MonthCalculation): ForecastCause[] {
   const causes: ForecastCause[] = [];
   const { salary } = current.input;
-  const previousSalary = previous.input.salary;
-  if (
-    salary.monthlyAmount !== previousSalary.monthlyAmount ||
-    salary.salaryType !== previousSalary.salaryType
-  ) {
+  if (!isSameSalary(salary, previous.input.salary)) {
     causes.push({ type: 'salary', salary });
   }
   causes.push(...listBracketCauses(current, previous));

@@ -43,6 +43,10 @@ export function getWorkplaceRules(profile: Profile): WorkplaceRules {
   };
 }
 
+export function isSameSalary(first: Salary, second: Salary): boolean {
+  return first.salaryType === second.salaryType && first.monthlyAmount === second.monthlyAmount;
+}
+
 /** Returns the latest salary change at or before `month`, or else the profile's salary. */
 export function getSalary(
   records: Pick<PayrollRecords, 'profile' | 'salaryChanges'>,

@@ -13,6 +13,11 @@ export function getLatestTableYear(tables: TaxTables): number {
   return Math.max(...listTableYears(tables));
 }
 
+/** Returns the year whose table is used for `year`, or null when `year` has its own. */
+export function findSubstituteTableYear(tables: TaxTables, year: number): number | null {
+  return year in tables ? null : getLatestTableYear(tables);
+}
+
 /** Returns the holidays of `year` that fell on the same date a year earlier. Religious holidays move. */
 function listFixedHolidays(tables: TaxTables, year: number): Holiday[] {
   const previousDates = tables[year - 1]?.holidays.map(({ date }) => moveToYear(date, year)) ?? [];
@@ -24,14 +29,14 @@ function projectYearParams(tables: TaxTables, year: number): YearParams {
   const latestYear = getLatestTableYear(tables);
   const params = tables[latestYear]!;
   const from = createDateKey(createMonthKey(year, 1), 1);
-  const keepLastFigure = (figures: DatedFigure[]): DatedFigure[] =>
+  const projectLastFigure = (figures: DatedFigure[]): DatedFigure[] =>
     figures.slice(-1).map(({ amount }) => ({ from, amount, status: 'unverified' }));
   return {
     ...params,
-    minWageGross: keepLastFigure(params.minWageGross),
-    sgkCeiling: keepLastFigure(params.sgkCeiling),
-    dailyMealTaxExemption: keepLastFigure(params.dailyMealTaxExemption),
-    dailyMealSgkExemption: keepLastFigure(params.dailyMealSgkExemption),
+    minWageGross: projectLastFigure(params.minWageGross),
+    sgkCeiling: projectLastFigure(params.sgkCeiling),
+    dailyMealTaxExemption: projectLastFigure(params.dailyMealTaxExemption),
+    dailyMealSgkExemption: projectLastFigure(params.dailyMealSgkExemption),
     severanceCeiling: [{ from, amount: null, status: 'unknown' }],
     holidays: listFixedHolidays(tables, latestYear).map((holiday) => ({
       ...holiday,

@@ -1,6 +1,6 @@
 import { getMonthKey, type MonthKey, shiftMonth } from './dates';
 import { clampMonth } from './payslipMonths';
-import { getSalary } from './profile';
+import { getSalary, isSameSalary } from './profile';
 import type { PayrollRecords, Salary } from './types';
 
 export interface SalaryPeriod extends Salary {
@@ -65,9 +65,5 @@ export function listClosedMonthsWithChangedSalary(
 ): MonthKey[] {
   return records.closedMonths
     .map(({ month }) => month)
-    .filter((month) => {
-      const salary = getSalary(records, month);
-      const nextSalary = getSalary(nextRecords, month);
-      return salary.salaryType !== nextSalary.salaryType || salary.monthlyAmount !== nextSalary.monthlyAmount;
-    });
+    .filter((month) => !isSameSalary(getSalary(records, month), getSalary(nextRecords, month)));
 }

@@ -10,7 +10,7 @@ function createLedger(employmentStart, tables = BUNDLED_TAX_TABLES) {
   return new Ledger(createRecords({ profile: { employmentStart, monthlyAmount: toKurus(60_000) } }), tables);
 }
 
-function terminate({ startDate = '2020-01-01', tables, ...input }) {
+function calculateTestTermination({ startDate = '2020-01-01', tables, ...input }) {
   return calculateTermination(createLedger(startDate, tables), {
     endDate: '2026-12-31',
     grossSalary: toKurus(60_000),
@@ -22,31 +22,36 @@ function terminate({ startDate = '2020-01-01', tables, ...input }) {
 
 describe('severance pay', () => {
   test('is one basis after exactly one year', () => {
-    const { severance } = terminate({ startDate: '2026-01-01', regularExtrasAmount: toKurus(5_000) });
+    const { severance } = calculateTestTermination({
+      startDate: '2026-01-01',
+      regularExtrasAmount: toKurus(5_000),
+    });
 
     expect(severance.gross).toBe(toKurus(65_000));
   });
 
   test('bears stamp duty only', () => {
-    const { severance } = terminate({ startDate: '2026-01-01' });
+    const { severance } = calculateTestTermination({ startDate: '2026-01-01' });
 
     expect(severance).toMatchObject({ stampDuty: toKurus(455.4), net: toKurus(59_544.6) });
   });
 
   test('is zero one day short of a year', () => {
-    const { severance } = terminate({ startDate: '2026-01-02' });
+    const { severance } = calculateTestTermination({ startDate: '2026-01-02' });
 
     expect(severance).toMatchObject({ isEligible: false, eligibilityDate: '2027-01-01', net: 0 });
   });
 
   test('is zero after 365 days of a leap year', () => {
-    expect(terminate({ startDate: '2024-01-01', endDate: '2024-12-30' }).severance.gross).toBe(0);
+    expect(calculateTestTermination({ startDate: '2024-01-01', endDate: '2024-12-30' }).severance.gross).toBe(
+      0,
+    );
   });
 
   test('divides a leap year by 365 too', () => {
     const input = { startDate: '2024-01-01', endDate: '2024-12-31', grossSalary: toKurus(36_500) };
 
-    expect(terminate(input).severance.gross).toBe(toKurus(36_600));
+    expect(calculateTestTermination(input).severance.gross).toBe(toKurus(36_600));
   });
 });
 
@@ -58,7 +63,7 @@ describe('the ceiling', () => {
     ['2026-07-01', 73_729.87],
     ['2026-12-31', 73_729.87],
   ])('on %s is the published %d', (endDate, ceiling) => {
-    const { severance } = terminate({ ...HIGH_SALARY, endDate });
+    const { severance } = calculateTestTermination({ ...HIGH_SALARY, endDate });
 
     expect(severance).toMatchObject({ amountPerYear: toKurus(ceiling), isCapped: true, isMinimum: false });
   });
@@ -68,7 +73,7 @@ describe('the ceiling', () => {
     ['a half year with no entry', '2027-07-01'],
     ['a year without tables', '2030-03-15'],
   ])('is the last known one, as a minimum, in %s', (_, endDate) => {
-    const { severance } = terminate({ ...HIGH_SALARY, endDate });
+    const { severance } = calculateTestTermination({ ...HIGH_SALARY, endDate });
 
     expect(severance).toMatchObject({ amountPerYear: LAST_KNOWN_CEILING, isMinimum: true });
   });
@@ -77,12 +82,19 @@ describe('the ceiling', () => {
     const severanceCeiling = [{ from: '2027-01-01', amount: toKurus(80_000), status: 'confirmed' }];
     const tables = { ...BUNDLED_TAX_TABLES, 2027: { ...BUNDLED_TAX_TABLES[2027], severanceCeiling } };
 
-    expect(terminate({ ...HIGH_SALARY, tables, endDate: '2027-06-30' }).severance.isMinimum).toBe(false);
-    expect(terminate({ ...HIGH_SALARY, tables, endDate: '2027-07-01' }).severance.isMinimum).toBe(true);
+    expect(
+      calculateTestTermination({ ...HIGH_SALARY, tables, endDate: '2027-06-30' }).severance.isMinimum,
+    ).toBe(false);
+    expect(
+      calculateTestTermination({ ...HIGH_SALARY, tables, endDate: '2027-07-01' }).severance.isMinimum,
+    ).toBe(true);
   });
 
   test('is not needed for a basis equal to the last known one', () => {
-    const { severance } = terminate({ grossSalary: LAST_KNOWN_CEILING, endDate: '2027-03-22' });
+    const { severance } = calculateTestTermination({
+      grossSalary: LAST_KNOWN_CEILING,
+      endDate: '2027-03-22',
+    });
 
     expect(severance).toMatchObject({ needsCeiling: false, isMinimum: false });
   });
@@ -90,17 +102,21 @@ describe('the ceiling', () => {
   test('is needed for a basis one kuruş above the last known one', () => {
     const input = { grossSalary: LAST_KNOWN_CEILING, regularExtrasAmount: 1, endDate: '2027-03-22' };
 
-    expect(terminate(input).severance.needsCeiling).toBe(true);
+    expect(calculateTestTermination(input).severance.needsCeiling).toBe(true);
   });
 
   test('is not needed under one year of service', () => {
-    const { severance } = terminate({ ...HIGH_SALARY, startDate: '2027-01-01', endDate: '2027-03-22' });
+    const { severance } = calculateTestTermination({
+      ...HIGH_SALARY,
+      startDate: '2027-01-01',
+      endDate: '2027-03-22',
+    });
 
     expect(severance.needsCeiling).toBe(false);
   });
 
   test('can be entered when it is unknown', () => {
-    const { severance } = terminate({
+    const { severance } = calculateTestTermination({
       ...HIGH_SALARY,
       endDate: '2027-03-22',
       enteredCeiling: toKurus(80_000),
@@ -110,7 +126,7 @@ describe('the ceiling', () => {
   });
 
   test('cannot be overridden when it is published', () => {
-    const { severance } = terminate({ ...HIGH_SALARY, enteredCeiling: toKurus(80_000) });
+    const { severance } = calculateTestTermination({ ...HIGH_SALARY, enteredCeiling: toKurus(80_000) });
 
     expect(severance.ceiling).toEqual({ amount: LAST_KNOWN_CEILING, source: 'published' });
   });
@@ -129,26 +145,28 @@ describe('notice pay', () => {
     ['exactly 3 years from a leap day', '2024-02-29', '2027-02-27', 6],
     ['3 years and one day from a leap day', '2024-02-29', '2027-02-28', 8],
   ])('counts the weeks on %s', (_, startDate, endDate, weekCount) => {
-    expect(terminate({ startDate, endDate }).notice.weekCount).toBe(weekCount);
+    expect(calculateTestTermination({ startDate, endDate }).notice.weekCount).toBe(weekCount);
   });
 
   test('has no ceiling', () => {
-    expect(terminate({ grossSalary: MAX_AMOUNT }).notice.gross).toBe(toKurus(18_666_666.67));
+    expect(calculateTestTermination({ grossSalary: MAX_AMOUNT }).notice.gross).toBe(toKurus(18_666_666.67));
   });
 
   test('is taxed on top of the cumulative base, with no exemption', () => {
-    const { notice } = terminate({ endDate: '2027-03-22' });
+    const { notice } = calculateTestTermination({ endDate: '2027-03-22' });
 
     // 112,000 on top of 153,000: 87,000 at 15% and 25,000 at 20%.
     expect(notice).toMatchObject({ taxRatePercents: [15, 20], incomeTax: toKurus(18_050) });
   });
 
   test('bears income tax and stamp duty only', () => {
-    expect(terminate({ endDate: '2027-03-22' }).notice.net).toBe(toKurus(112_000 - 18_050 - 850.08));
+    expect(calculateTestTermination({ endDate: '2027-03-22' }).notice.net).toBe(
+      toKurus(112_000 - 18_050 - 850.08),
+    );
   });
 
   test('uses the latest tables in a year without tables', () => {
-    const termination = terminate({ endDate: '2029-03-22' });
+    const termination = calculateTestTermination({ endDate: '2029-03-22' });
 
     expect(termination).toMatchObject({ substituteTableYear: 2027, notice: { incomeTax: toKurus(18_050) } });
   });
@@ -164,5 +182,7 @@ test.each([
 });
 
 test('throws for an end date before the start date', () => {
-  expect(() => terminate({ startDate: '2026-05-04', endDate: '2026-05-03' })).toThrow(RangeError);
+  expect(() => calculateTestTermination({ startDate: '2026-05-04', endDate: '2026-05-03' })).toThrow(
+    RangeError,
+  );
 });

@@ -2,7 +2,7 @@ import { createDateKey, createMonthKey, type DateKey, getMonthKey, getMonthNumbe
 import { calculateBracketTax, listBracketSlices } from './incomeTax';
 import { Ledger } from './ledger';
 import { applyRate, type Kurus, multiplyDivide } from './money';
-import { getEarliestTableYear, getLatestTableYear, projectTaxTables } from './projectedTables';
+import { findSubstituteTableYear, getEarliestTableYear, projectTaxTables } from './projectedTables';
 import { getServiceCompletionDate, measureServiceLength, type ServiceLength } from './serviceLength';
 import { type DatedFigure, getFigureOnDate, type TaxTables } from './taxTables';
 import type { MonthCalculation } from './types';
@@ -183,6 +183,6 @@ export function calculateTermination(ledger: Ledger, input: TerminationInput): T
     severance,
     notice,
     totalNet: severance.net + notice.net,
-    substituteTableYear: getYear(endDate) in ledger.tables ? null : getLatestTableYear(ledger.tables),
+    substituteTableYear: findSubstituteTableYear(ledger.tables, getYear(endDate)),
   };
 }

@@ -4,7 +4,7 @@ import { toKurus } from './money';
 import { BUNDLED_TAX_TABLES } from './taxTables';
 import { suggestBasis } from './terminationBasis';
 
-function suggest(recordFields, endDate = '2027-02-15') {
+function suggestTestBasis(recordFields, endDate = '2027-02-15') {
   return suggestBasis(new Ledger(createRecords(recordFields), BUNDLED_TAX_TABLES), endDate);
 }
 
@@ -15,13 +15,13 @@ function createRecurringItem(fields = {}) {
 test('suggests the salary in force in the end month', () => {
   const salaryChanges = [{ effectiveMonth: '2027-07', salaryType: 'gross', monthlyAmount: toKurus(80_000) }];
 
-  expect(suggest({ salaryChanges }, '2027-07-01').grossSalary).toBe(toKurus(80_000));
+  expect(suggestTestBasis({ salaryChanges }, '2027-07-01').grossSalary).toBe(toKurus(80_000));
 });
 
 test('solves the gross salary of a net contract', () => {
   const profile = { salaryType: 'net', monthlyAmount: toKurus(54_060.7) };
 
-  expect(Math.abs(suggest({ profile }).grossSalary - toKurus(67_500))).toBeLessThanOrEqual(1);
+  expect(Math.abs(suggestTestBasis({ profile }).grossSalary - toKurus(67_500))).toBeLessThanOrEqual(1);
 });
 
 test('suggests recurring earnings, and neither deductions nor one-off items', () => {
@@ -30,7 +30,7 @@ test('suggests recurring earnings, and neither deductions nor one-off items', ()
     { ...createRecurringItem({ kind: 'deduction', category: 'advance' }), id: 2 },
   ];
 
-  const suggestion = suggest({ recurringItems, items: [createItem(1, '2027-02')] });
+  const suggestion = suggestTestBasis({ recurringItems, items: [createItem(1, '2027-02')] });
 
   expect(suggestion.regularExtrasAmount).toBe(toKurus(2_000));
 });
@@ -38,13 +38,16 @@ test('suggests recurring earnings, and neither deductions nor one-off items', ()
 test('leaves out a recurring item that has ended', () => {
   const recurringItems = [{ ...createRecurringItem(), endMonth: '2027-01' }];
 
-  expect(suggest({ recurringItems }).regularExtrasAmount).toBe(0);
+  expect(suggestTestBasis({ recurringItems }).regularExtrasAmount).toBe(0);
 });
 
 test('keeps a recurring item that the end month skips', () => {
   const override = { ...createItemFields(), recurringItemId: 1, month: '2027-02', isSkipped: true };
 
-  const suggestion = suggest({ recurringItems: [createRecurringItem()], recurringItemOverrides: [override] });
+  const suggestion = suggestTestBasis({
+    recurringItems: [createRecurringItem()],
+    recurringItemOverrides: [override],
+  });
 
   expect(suggestion.regularExtrasAmount).toBe(toKurus(4_000));
 });
@@ -52,7 +55,7 @@ test('keeps a recurring item that the end month skips', () => {
 test('counts a daily rate over every work day, whatever was logged', () => {
   const recurringItems = [createRecurringItem({ category: 'meal', amount: toKurus(300), isDailyRate: true })];
 
-  const suggestion = suggest({ recurringItems, days: [createAbsenceDay('2027-02-02', 'leave')] });
+  const suggestion = suggestTestBasis({ recurringItems, days: [createAbsenceDay('2027-02-02', 'leave')] });
 
   expect(suggestion.regularExtrasAmount).toBe(toKurus(24 * 300));
 });
@@ -60,5 +63,7 @@ test('counts a daily rate over every work day, whatever was logged', () => {
 test('grosses up an extra promised as net', () => {
   const recurringItems = [createRecurringItem({ amount: toKurus(714.91), amountType: 'net' })];
 
-  expect(Math.abs(suggest({ recurringItems }).regularExtrasAmount - toKurus(1_000))).toBeLessThanOrEqual(2);
+  expect(
+    Math.abs(suggestTestBasis({ recurringItems }).regularExtrasAmount - toKurus(1_000)),
+  ).toBeLessThanOrEqual(2);
 });

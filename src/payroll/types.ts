@@ -49,7 +49,7 @@ export interface Profile extends Salary, WorkplaceRules {
   birthDate: DateKey | null;
   /** 0 is Sunday. */
   weeklyRestDay: number;
-  /** With 5, the day before `weeklyRestDay` is also off. It only affects the count of days worked. */
+  /** With 5, the day before `weeklyRestDay` is also off. It affects the days worked, but not leave. */
   weeklyWorkDayCount: 5 | 6;
   carriedOverLeaveDayCount: number;
   /** An ISO 8601 instant. */

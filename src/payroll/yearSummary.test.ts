@@ -7,7 +7,7 @@ import { getOvertimeUsage, summarizeYear } from './yearSummary';
 
 const { tables, today } = TEST_CONTEXT;
 
-function summarize(records, year = 2027) {
+function summarizeTestYear(records, year = 2027) {
   return summarizeYear(new Ledger(records, tables), year, today);
 }
 
@@ -25,7 +25,7 @@ const RECORDS = closeMonths(
 );
 
 test('lists the months up to the current one with their states', () => {
-  expect(summarize(RECORDS).months.map(({ month, state }) => [month, state])).toEqual([
+  expect(summarizeTestYear(RECORDS).months.map(({ month, state }) => [month, state])).toEqual([
     ['2027-01', 'closed'],
     ['2027-02', 'estimated'],
     ['2027-03', 'open'],
@@ -33,33 +33,33 @@ test('lists the months up to the current one with their states', () => {
 });
 
 test('each total is the sum of its months', () => {
-  const { months, totals } = summarize(RECORDS);
+  const { months, totals } = summarizeTestYear(RECORDS);
 
   const sums = Object.keys(totals).map((key) => [key, sumBy(months, (month) => month.totals[key])]);
   expect(totals).toEqual(Object.fromEntries(sums));
 });
 
 test('the earnings add up to the gross total', () => {
-  const { basePay, absenceCut, overtimePay, extras, grossTotal } = summarize(RECORDS).totals;
+  const { basePay, absenceCut, overtimePay, extras, grossTotal } = summarizeTestYear(RECORDS).totals;
 
   expect(basePay - absenceCut + overtimePay + extras).toBe(grossTotal);
 });
 
 test('the deductions are the statutory lines and the other deductions', () => {
   const { sgkWorker, unemployment, incomeTax, stampDuty, otherDeductions, deductions } =
-    summarize(RECORDS).totals;
+    summarizeTestYear(RECORDS).totals;
 
   expect(sgkWorker + unemployment + incomeTax + stampDuty + otherDeductions).toBe(deductions);
 });
 
 test('counts a month without entries at the salary', () => {
-  expect(summarize(createRecords()).months[0].totals.net).toBe(toKurus(54_060.7));
+  expect(summarizeTestYear(createRecords()).months[0].totals.net).toBe(toKurus(54_060.7));
 });
 
 test('keeps a closed month that precedes the employment start', () => {
   const records = { ...RECORDS, profile: { ...RECORDS.profile, employmentStart: '2027-03-01' } };
 
-  expect(summarize(records).months.map(({ month }) => month)).toEqual(['2027-01', '2027-03']);
+  expect(summarizeTestYear(records).months.map(({ month }) => month)).toEqual(['2027-01', '2027-03']);
 });
 
 test.each([
@@ -67,7 +67,7 @@ test.each([
   [2023, 'missingTables'],
   [2020, 'beforeEmployment'],
 ])('explains why %d has no months', (year, gap) => {
-  expect(summarize(RECORDS, year)).toMatchObject({ months: [], gap });
+  expect(summarizeTestYear(RECORDS, year)).toMatchObject({ months: [], gap });
 });
 
 test('overtime usage excludes future months', () => {

@@ -4,6 +4,7 @@ import { sumItemAmounts } from './items';
 import type { CalculatedMonth, Ledger } from './ledger';
 import { type Kurus, sumBy } from './money';
 import { ANNUAL_OVERTIME_LIMIT_HOURS, sumOvertimeHoursToDate } from './notices';
+import { getOvertimeTotal } from './wages';
 
 /** The figures that can be added across months. */
 export interface PayTotals {
@@ -50,26 +51,27 @@ export interface OvertimeUsage {
 }
 
 export function sumPayTotals(calculations: CalculatedMonth[]): PayTotals {
-  const sum = (getValue: (calculation: CalculatedMonth) => number): number => sumBy(calculations, getValue);
+  const sumMonths = (getValue: (calculation: CalculatedMonth) => number): number =>
+    sumBy(calculations, getValue);
   return {
-    basePay: sum(({ result }) => result.basePay),
-    absenceCut: sum(({ result }) => result.absenceCut),
-    overtimePay: sum(({ result }) => result.overtimeWeekday + result.overtimeRest + result.overtimeHoliday),
-    extras: sum(({ input, result }) =>
+    basePay: sumMonths(({ result }) => result.basePay),
+    absenceCut: sumMonths(({ result }) => result.absenceCut),
+    overtimePay: sumMonths(({ result }) => getOvertimeTotal(result)),
+    extras: sumMonths(({ input, result }) =>
       sumItemAmounts(input.items, result.itemAmounts, (item) => item.kind === 'earning'),
     ),
-    grossTotal: sum(({ result }) => result.grossTotal),
-    sgkWorker: sum(({ result }) => result.sgkWorker),
-    unemployment: sum(({ result }) => result.unemployment),
-    incomeTax: sum(({ result }) => result.incomeTax),
-    stampDuty: sum(({ result }) => result.stampDuty),
-    otherDeductions: sum(({ result }) => result.otherDeductions),
-    deductions: sum(({ result }) => result.grossTotal - result.net),
-    net: sum(({ result }) => result.net),
+    grossTotal: sumMonths(({ result }) => result.grossTotal),
+    sgkWorker: sumMonths(({ result }) => result.sgkWorker),
+    unemployment: sumMonths(({ result }) => result.unemployment),
+    incomeTax: sumMonths(({ result }) => result.incomeTax),
+    stampDuty: sumMonths(({ result }) => result.stampDuty),
+    otherDeductions: sumMonths(({ result }) => result.otherDeductions),
+    deductions: sumMonths(({ result }) => result.grossTotal - result.net),
+    net: sumMonths(({ result }) => result.net),
     overtimeHours: sumHours(calculations.map(({ input }) => getTotalOvertimeHours(input.attendance))),
-    leaveDayCount: sum(({ input }) => input.attendance.leaveDayCount),
-    sickDayCount: sum(({ input }) => input.attendance.sickDayCount),
-    missingDayCount: sum(({ input }) => input.attendance.missingDayCount),
+    leaveDayCount: sumMonths(({ input }) => input.attendance.leaveDayCount),
+    sickDayCount: sumMonths(({ input }) => input.attendance.sickDayCount),
+    missingDayCount: sumMonths(({ input }) => input.attendance.missingDayCount),
   };
 }
 

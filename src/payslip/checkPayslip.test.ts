@@ -13,7 +13,7 @@ const MARCH = new Ledger(DEMO_RECORDS.typical(TEST_CONTEXT), TEST_CONTEXT.tables
 const CORRECT_SLIP = printPayslip(MARCH);
 const NET_MARCH = changeInput(MARCH, { salary: { salaryType: 'net', monthlyAmount: toKurus(60_000) } });
 
-const payWeekdayHours = (month, weekday) =>
+const changeWeekdayHours = (month, weekday) =>
   changeAttendance(month, { overtimeHours: { weekday, rest: 6, holiday: 0 } });
 const listCauses = (check) => check.findings.map(({ cause }) => cause);
 const listCauseKinds = (check) => listCauses(check).map(({ kind }) => kind);
@@ -65,7 +65,7 @@ describe('on random months', () => {
 });
 
 describe('with 4 weekday hours unpaid', () => {
-  const check = checkPayslip(MARCH, printPayslip(payWeekdayHours(MARCH, 8)));
+  const check = checkPayslip(MARCH, printPayslip(changeWeekdayHours(MARCH, 8)));
 
   test('states the shortfall in net pay', () => {
     expect(check.verdict).toEqual({ kind: 'short', amount: toKurus(1_286.83) });
@@ -136,7 +136,7 @@ describe('with several causes', () => {
     ['gross', MARCH],
     ['net', NET_MARCH],
   ])('separates another cumulative base from unpaid hours on a %s contract', (_, app) => {
-    const month = payWeekdayHours(changeCumulativeBase(app, toKurus(260_000)), 8);
+    const month = changeWeekdayHours(changeCumulativeBase(app, toKurus(260_000)), 8);
 
     expect(listCauses(checkPayslip(app, printPayslip(month)))).toMatchObject([
       { kind: 'cumulativeBase', slipBase: toKurus(260_000) },
@@ -145,7 +145,7 @@ describe('with several causes', () => {
   });
 
   test('finds days cut, unpaid hours and an extra deduction together', () => {
-    const wages = payWeekdayHours(changeAttendance(MARCH, { missingDayCount: 2 }), 8);
+    const wages = changeWeekdayHours(changeAttendance(MARCH, { missingDayCount: 2 }), 8);
     const month = addItem(wages, { kind: 'deduction', amount: toKurus(750) });
 
     expect(listCauseKinds(checkPayslip(MARCH, printPayslip(month)))).toEqual([
@@ -170,7 +170,7 @@ describe('against the payslip’s own gross', () => {
   });
 
   test('reports a wrong SGK share beside unpaid hours', () => {
-    const slip = addToLines(printPayslip(payWeekdayHours(MARCH, 8)), { sgkWorker: 300, net: -300 });
+    const slip = addToLines(printPayslip(changeWeekdayHours(MARCH, 8)), { sgkWorker: 300, net: -300 });
 
     expect(checkPayslip(MARCH, slip).originKeys).toEqual(['overtimeTotal', 'sgkWorker']);
   });
@@ -191,7 +191,7 @@ describe('with few lines', () => {
   });
 
   test('marks a cause as inferred when only net pay shows it', () => {
-    const { findings } = checkPayslip(MARCH, printPayslip(payWeekdayHours(MARCH, 8), ['net']));
+    const { findings } = checkPayslip(MARCH, printPayslip(changeWeekdayHours(MARCH, 8), ['net']));
 
     expect(findings).toMatchObject([{ cause: { kind: 'overtimeHours' }, originKey: null }]);
   });

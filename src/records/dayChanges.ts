@@ -3,7 +3,7 @@ import type { DayEntry } from '../payroll/types';
 import { putRows, type RecordsChange, removeRows } from './records';
 import { assertMonthOpen } from './refusal';
 
-/** A worked day with no overtime and no note says nothing that the calendar does not. */
+/** A worked day with no overtime and no note equals the default, so it is not stored. */
 function isBlankDay({ status, otHours, note }: DayEntry): boolean {
   return status === 'worked' && otHours === 0 && note === null;
 }

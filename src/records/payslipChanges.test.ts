@@ -17,14 +17,14 @@ const SETTINGS = [
   { kind: 'cumulativeBase', amount: toKurus(90_000) },
 ];
 
-const apply = (records, change) => applyChange(records, change, TEST_CONTEXT);
+const applyTestChange = (records, change) => applyChange(records, change, TEST_CONTEXT);
 const getFebruary = (records) => new Ledger(records, TEST_CONTEXT.tables).getMonth('2027-02');
 
 describe.each(SETTINGS)('adopting a $kind setting for a closed month', (setting) => {
-  const { records, recalculatedMonths } = apply(RECORDS, adoptSetting('2027-02', setting));
+  const { records, recalculatedMonths } = applyTestChange(RECORDS, adoptSetting('2027-02', setting));
 
   test('stores the result that reopening the month would give', () => {
-    const reopenedRecords = apply(records, reopenMonth('2027-02')).records;
+    const reopenedRecords = applyTestChange(records, reopenMonth('2027-02')).records;
 
     expect(getFebruary(records)).toEqual({ ...getFebruary(reopenedRecords), state: 'closed' });
     expect(getFebruary(records).result).not.toEqual(getFebruary(RECORDS).result);
@@ -35,6 +35,6 @@ describe.each(SETTINGS)('adopting a $kind setting for a closed month', (setting)
   });
 
   test('can be undone', () => {
-    expect(apply(records, restoreSettings('2027-02', RECORDS)).records).toEqual(RECORDS);
+    expect(applyTestChange(records, restoreSettings('2027-02', RECORDS)).records).toEqual(RECORDS);
   });
 });

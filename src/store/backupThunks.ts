@@ -22,7 +22,7 @@ export function selectLastBackupDate({ preferences: { lastBackup }, records }: A
 }
 
 /** Never rejects: the export or restore has already succeeded, and the date is only a reminder. */
-function rememberBackup({ createdAt, records }: Backup): AppThunk {
+function saveLastBackupDate({ createdAt, records }: Backup): AppThunk {
   return async (dispatch) => {
     const lastBackup = records.profile && { createdAt, profileCreatedAt: records.profile.createdAt };
     await dispatch(updatePreferences({ lastBackup })).catch(() => undefined);
@@ -45,7 +45,7 @@ export function exportBackup(passphrase: string, options: KeyDerivationOptions):
       encodeContainer(container),
       'application/octet-stream',
     );
-    await dispatch(rememberBackup(backup));
+    await dispatch(saveLastBackupDate(backup));
   };
 }
 
@@ -82,6 +82,6 @@ export function restoreBackup(backup: Backup): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(updateRecords(() => backup.records));
     dispatch(showMonth(getMonthKey(selectToday(getState()))));
-    await dispatch(rememberBackup(backup));
+    await dispatch(saveLastBackupDate(backup));
   };
 }

@@ -6,7 +6,7 @@ import { loadEntitlement, purchaseProduct, refreshEntitlement, selectIsPro } fro
 const LAUNCH_TIME = '2027-03-10T12:00';
 
 /** Returns whether a new launch at `time` ends up with Pro. */
-async function launchAt(services, time) {
+async function launchAppAt(services, time) {
   services.clock.now = new Date(time);
   const store = createStore(services);
   await store.dispatch(loadEntitlement());
@@ -16,7 +16,7 @@ async function launchAt(services, time) {
 
 async function createOfflineProServices() {
   const services = createTestServices({ pro: true });
-  await launchAt(services, LAUNCH_TIME);
+  await launchAppAt(services, LAUNCH_TIME);
   services.billing.setOutcome('offline');
   return services;
 }
@@ -24,42 +24,42 @@ async function createOfflineProServices() {
 test('keeps Pro on the last minute of 7 days offline', async () => {
   const services = await createOfflineProServices();
 
-  expect(await launchAt(services, '2027-03-17T11:59')).toBe(true);
+  expect(await launchAppAt(services, '2027-03-17T11:59')).toBe(true);
 });
 
 test('falls back to free on the first minute after 7 days offline', async () => {
   const services = await createOfflineProServices();
 
-  expect(await launchAt(services, '2027-03-17T12:01')).toBe(false);
+  expect(await launchAppAt(services, '2027-03-17T12:01')).toBe(false);
 });
 
 test('does not restart the 7 days at an offline launch', async () => {
   const services = await createOfflineProServices();
-  await launchAt(services, '2027-03-16T12:00');
+  await launchAppAt(services, '2027-03-16T12:00');
 
-  expect(await launchAt(services, '2027-03-18T12:00')).toBe(false);
+  expect(await launchAppAt(services, '2027-03-18T12:00')).toBe(false);
 });
 
 test('detects a clock set back between launches', async () => {
   const services = await createOfflineProServices();
-  await launchAt(services, '2027-03-16T12:00');
+  await launchAppAt(services, '2027-03-16T12:00');
 
-  expect(await launchAt(services, '2027-03-11T12:00')).toBe(false);
+  expect(await launchAppAt(services, '2027-03-11T12:00')).toBe(false);
 });
 
 test('keeps Pro after a clock set back when the store confirms it', async () => {
   const services = createTestServices({ pro: true });
-  await launchAt(services, LAUNCH_TIME);
+  await launchAppAt(services, LAUNCH_TIME);
 
-  expect(await launchAt(services, '2027-01-01T12:00')).toBe(true);
+  expect(await launchAppAt(services, '2027-01-01T12:00')).toBe(true);
 });
 
 test('restores lapsed Pro once the store is reachable', async () => {
   const services = await createOfflineProServices();
-  await launchAt(services, '2027-03-20T12:00');
+  await launchAppAt(services, '2027-03-20T12:00');
   services.billing.setOutcome('success');
 
-  expect(await launchAt(services, '2027-03-21T12:00')).toBe(true);
+  expect(await launchAppAt(services, '2027-03-21T12:00')).toBe(true);
 });
 
 test('does not let an earlier query overwrite a purchase', async () => {

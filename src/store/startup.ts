@@ -6,10 +6,10 @@ import { loadRecords } from './recordsSlice';
 /** Loads what the first screen needs. It rejects only when the records cannot be read. */
 export function loadStoredState(): AppThunk {
   return async (dispatch, _getState, { services }) => {
-    // Removes what an interrupted run left behind. A failure is retried at the next launch.
+    // Deletes the temporary files of an interrupted run. A failure is retried at the next launch.
     services.files.clearTemporaryFiles().catch(() => undefined);
     // Unreadable key-value storage leaves the defaults in place.
-    const settings = Promise.allSettled([dispatch(loadPreferences()), dispatch(loadEntitlement())]);
-    await dispatch(loadRecords()).finally(() => settings);
+    const settingsLoad = Promise.allSettled([dispatch(loadPreferences()), dispatch(loadEntitlement())]);
+    await dispatch(loadRecords()).finally(() => settingsLoad);
   };
 }

@@ -76,7 +76,7 @@ function listAmountCandidates(
     ],
     recalculate: (amount) => addItem(app, { ...fields, amount }),
   });
-  // With the gross pay and the tax known, a deduction is the only thing that can move net pay.
+  // With the gross pay and the tax known, only a deduction can change net pay.
   const showsInNet = kind === 'deduction' && slip.grossTotal !== undefined && slip.incomeTax !== undefined;
   const originKeys: ComparisonLineKey[] = showsInNet ? ['otherDeductions', 'net'] : [ORIGIN_KEYS[kind]];
   return solution ? [{ ...solution, cause: { kind, amount: solution.value }, originKeys }] : [];

@@ -46,7 +46,7 @@ function findUnknownBaseCandidate(app: MonthCalculation, slip: SlipAmounts): Can
   let upperBound = MAX_AMOUNT;
   while (lowerBound < upperBound) {
     const midpoint = Math.floor((lowerBound + upperBound) / 2);
-    // One kuruş of slack stops the search in the right bracket when the payslip rounds its tax up.
+    // A tolerance of one kuruş stops the search in the right bracket when the payslip rounds its tax up.
     if (calculateBracketTax(input.statutory.brackets, midpoint, midpoint + taxBase) < targetTax - 1) {
       lowerBound = midpoint + 1;
     } else {

@@ -3,7 +3,7 @@ import { foldText } from './labels/foldText';
 import type { Span } from './layout/rows';
 import { findMinimum } from './layout/statistics';
 
-/** Folded month names, with room for the blank or misread `İ`, `Ş` and `Ğ`. */
+/** Folded month names, tolerating a blank or misread `İ`, `Ş` and `Ğ`. */
 const MONTH_NAMES = [
   'ocak|oca|january|jan',
   's?ubat|sub|february|feb',

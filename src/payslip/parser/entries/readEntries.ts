@@ -76,15 +76,15 @@ function readRun(run: Run, label: TextCell, rows: Cell[][], runRows: Run[][]): P
     return { ...createEntry(cell, label), concept, isTentative };
   });
 
-  const rivals = (entry: PageEntry): PageEntry[] =>
+  const listConflictingEntries = (entry: PageEntry): PageEntry[] =>
     entries.filter((other) => other.concept === entry.concept && other.amount !== entry.amount);
   return entries.flatMap((entry) => {
-    if (rivals(entry).length === 0 || entry.concept === 'ignored') {
+    if (listConflictingEntries(entry).length === 0 || entry.concept === 'ignored') {
       return entry;
     }
     // Without headers, a row such as `SGK 50.000,00 7.000,00 10.875,00` may hold a base and both shares.
     const tentative = { ...entry, isTentative: true };
-    const isLargest = rivals(entry).every((rival) => rival.amount < entry.amount);
+    const isLargest = listConflictingEntries(entry).every((other) => other.amount < entry.amount);
     if (hasAnyTag(label.tags, SUBJECT_TAGS) && isLargest) {
       return { ...tentative, concept: classifyTags(joinTags(label.tags, ['base'])).concept };
     }

@@ -43,9 +43,9 @@ export function listReadings(entries: Entry[], concept: Concept): Reading[] {
   const labelled = selectEntries(entries, concept);
   const mapped = labelled.filter((entry) => entry.isMapped);
   const getRank = (entry: Entry): number => (entry.isTentative ? 2 : 0) + (entry.amount === 0 ? 1 : 0);
-  const ranked = (mapped.length > 0 ? mapped : labelled).sort((a, b) => getRank(a) - getRank(b));
-  return ranked
-    .filter((entry, index) => ranked.findIndex(({ amount }) => amount === entry.amount) === index)
+  const rankedEntries = (mapped.length > 0 ? mapped : labelled).sort((a, b) => getRank(a) - getRank(b));
+  return rankedEntries
+    .filter((entry, index) => rankedEntries.findIndex(({ amount }) => amount === entry.amount) === index)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map((entry, index, distinct) => ({
       amount: entry.amount,

@@ -93,12 +93,18 @@ export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined)
   };
   const isBalanced = looseBalance !== undefined;
   const wages = (basePay?.amount ?? NaN) + (overtimeTotal?.amount ?? 0);
-  const isFarOff = listSubsetSums(extras).every(
+  const exceedsMisprintShare = listSubsetSums(extras).every(
     (extraSum) => Math.abs((wages + extraSum) / (grossTotal ?? NaN) - 1) > MAX_MISPRINT_SHARE,
   );
-  if (!isBalanced && isFarOff) {
-    const flag = (reading?: Reading): Reading | undefined => reading && { ...reading, isAmbiguous: true };
-    return { basePay: flag(basePay), overtimeTotal: flag(overtimeTotal), absenceCut, isBalanced };
+  if (!isBalanced && exceedsMisprintShare) {
+    const flagAmbiguous = (reading?: Reading): Reading | undefined =>
+      reading && { ...reading, isAmbiguous: true };
+    return {
+      basePay: flagAmbiguous(basePay),
+      overtimeTotal: flagAmbiguous(overtimeTotal),
+      absenceCut,
+      isBalanced,
+    };
   }
   const confirmTotal = (reading: Reading | undefined, totals: Kurus[]): Reading | undefined =>
     confirmReading(reading, isBalanced && totals.includes(reading?.amount ?? 0));

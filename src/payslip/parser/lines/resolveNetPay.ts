@@ -44,7 +44,7 @@ function narrowOptions(options: TaxOption[]): TaxOption[] {
   return confirmedOptions.length > 0 ? confirmedOptions : options.filter((option) => !option.isSpeculative);
 }
 
-function flagCloseCall(
+function flagAmbiguousOption(
   option: TaxOption | undefined,
   options: TaxOption[],
   error: Kurus,
@@ -52,11 +52,11 @@ function flagCloseCall(
   if (!option) {
     return undefined;
   }
-  const isCloseCall = options.some(
+  const hasCloseAlternative = options.some(
     ({ amount }) =>
       amount !== option.amount && error > Math.abs(amount - option.amount) * MAX_DECISIVE_ERROR_SHARE,
   );
-  return { ...option, isAmbiguous: option.isAmbiguous || isCloseCall };
+  return { ...option, isAmbiguous: option.isAmbiguous || hasCloseAlternative };
 }
 
 /**
@@ -104,8 +104,8 @@ export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPa
   const isNetAfterDeductions = nets.length === 1 && error < otherAmount * MAX_DECISIVE_ERROR_SHARE;
   return {
     grossTotal,
-    incomeTax: flagCloseCall(nearest.incomeTax, incomeTaxOptions, error),
-    stampDuty: flagCloseCall(nearest.stampDuty, stampDutyOptions, error),
+    incomeTax: flagAmbiguousOption(nearest.incomeTax, incomeTaxOptions, error),
+    stampDuty: flagAmbiguousOption(nearest.stampDuty, stampDutyOptions, error),
     otherDeductions,
     net: net && isNetAfterDeductions ? { ...net, isAmbiguous: false } : net,
     isWithholdingConfirmed: false,

@@ -58,11 +58,11 @@ export function resolveCumulativeBase(entries: Entry[], evidence: CumulativeEvid
     return ends[0];
   }
   const earlierMonthCount = month === null ? NaN : getMonthNumber(month) - 1;
-  const steadyBases = [taxBase.amount, calculateMinWageBase(statute.figures, basePay?.amount ?? 0)];
+  const monthlyBaseCandidates = [taxBase.amount, calculateMinWageBase(statute.figures, basePay?.amount ?? 0)];
   const fitsTax = (baseStart: Kurus): boolean =>
     baseStart >= 0 && matchesAny(calculateTaxAfter(statute, baseStart, taxBase.amount), fullTaxes);
   const isSteadySalary = (baseStart: Kurus): boolean =>
-    steadyBases.some((base) => base > 0 && baseStart === base * earlierMonthCount);
+    monthlyBaseCandidates.some((base) => base > 0 && baseStart === base * earlierMonthCount);
   // The tax depends on the exact cumulative base only in a month that crosses a bracket limit.
   const isTaxDecisive = !fullTaxes.some((tax) => matchesAny(tax, listFlatTaxes(statute, taxBase.amount)));
   const deriveEnd = (baseStart: Kurus, isAmbiguous: boolean): Reading => ({

@@ -26,7 +26,8 @@ export interface NetPayEvidence {
   stampDutyOptions: TaxOption[];
 }
 
-function orAbsent<Option>(options: Option[]): (Option | undefined)[] {
+/** Without options, the only choice is undefined: the line is absent. */
+function listChoices<Option>(options: Option[]): (Option | undefined)[] {
   return options.length > 0 ? options.slice(0, MAX_OPTION_COUNT) : [undefined];
 }
 
@@ -36,8 +37,8 @@ export function listWithholdings({
   stampDutyOptions,
 }: NetPayEvidence): Withholding[] {
   return contributions.unemploymentAmounts.flatMap((unemployment) =>
-    orAbsent(incomeTaxOptions).flatMap((incomeTax) =>
-      orAbsent(stampDutyOptions).map((stampDuty) => ({
+    listChoices(incomeTaxOptions).flatMap((incomeTax) =>
+      listChoices(stampDutyOptions).map((stampDuty) => ({
         incomeTax,
         stampDuty,
         total:
