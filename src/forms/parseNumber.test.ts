@@ -11,6 +11,7 @@ test.each([
   ['₺ 1.250.000', 125_000_000],
   ['45000.5', 4_500_050],
   ['45.000,', 4_500_000],
+  ['45.000,-TL', 4_500_000],
   ['45.000 TRY', 4_500_000],
   ['\u200E45.000,00\n', 4_500_000],
   [',50', 50],
@@ -58,6 +59,7 @@ test.each([
   ['0.53', 0.53],
   ['1,500', 1.5],
   ['7,5 saat', 7.5],
+  [' 7, 5 ', 7.5],
   ['×2', 2],
   ['%3', 3],
 ])('reads the decimal %j as %d', (text, expected) => {
@@ -67,6 +69,8 @@ test.each([
 test.each([
   ['1,255', 'tooManyDecimals'],
   ['2:30', 'invalid'],
+  ['1 5', 'invalid'],
+  ['1 saat 5', 'invalid'],
   ['-1', 'negative'],
 ])('refuses the decimal %j as %s', (text, expected) => {
   expect(parseDecimal(text)).toEqual({ error: expected });

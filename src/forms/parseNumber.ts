@@ -6,12 +6,18 @@ export type ParseResult = { value: number; error?: undefined } | { value?: undef
 /** Whitespace, the invisible direction marks that pasted text carries, and the currency. */
 const IGNORED_AMOUNT_TEXT = /[\s\u200B-\u200F\u202A-\u202E\u2066-\u2069₺]|TRY|TL\.?|l[iİı]ra/gi;
 
+/** A leading plus, and the closing dash of `45.000,-`, which stands for zero kuruş. */
+const DECORATIONS = /^\+|[.,]-+$/g;
+
 const LEADING_MINUS = /^[-−–]/;
 
 /** Digits, with one kind of separator before each group of three, then the other kind before the decimals. */
 const GROUPED_AMOUNT = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 const PLAIN_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
+
+/** Digits with only a space or a unit between them, as in `1 5`, which must not be read as 15. */
+const SEPARATED_DIGITS = /\d[^\d.,]+\d/;
 
 function combineDigits(integerDigits: string, fractionDigits = ''): number {
   return Number(integerDigits.replace(/\D/g, '')) * 100 + Number(fractionDigits.padEnd(2, '0'));
@@ -29,7 +35,7 @@ function findCommonError(text: string): ParseError | undefined {
  * and one before one or two final digits is the decimal mark.
  */
 export function parseAmount(typedText: string): ParseResult {
-  const text = typedText.replace(IGNORED_AMOUNT_TEXT, '').replace(/^\+/, '');
+  const text = typedText.replace(IGNORED_AMOUNT_TEXT, '').replace(DECORATIONS, '');
   const error = findCommonError(text);
   if (error !== undefined) {
     return { error };
@@ -71,7 +77,7 @@ export function parseDecimal(typedText: string): ParseResult {
     return { error };
   }
   const match = PLAIN_NUMBER.exec(text);
-  if (match === null) {
+  if (match === null || SEPARATED_DIGITS.test(typedText)) {
     return { error: 'invalid' };
   }
   const fractionDigits = (match[2] ?? '').replace(/0+$/, '');
