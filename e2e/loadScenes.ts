@@ -8,7 +8,10 @@ const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
 export const LOCALES = { tr: 'tr-TR', en: 'en-GB' };
 
-/** Every screen state. A scene has a `name`, the `options` of `openApp`, and an optional `prepare(page, translator)`. */
+/**
+ * Every screen state. A scene has a `name`, the `options` of `openApp`, and two optional steps:
+ * `beforeOpen(page)` runs before the app loads, and `prepare(page, translator)` after.
+ */
 export const SCENES = readdirSync(SCENE_DIRECTORY).flatMap(
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Playwright collects tests synchronously.
   (fileName) => require(path.join(SCENE_DIRECTORY, fileName)).scenes,
@@ -16,6 +19,7 @@ export const SCENES = readdirSync(SCENE_DIRECTORY).flatMap(
 
 export async function openScene(page, scene, language, options = {}) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
+  await scene.beforeOpen?.(page);
   await openApp(page, { ...scene.options, ...options });
   await scene.prepare?.(page, createTranslator(language));
 }
