@@ -72,7 +72,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   card: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -83,8 +83,9 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
+    // The shadow is invisible in the dark theme, so a lighter surface separates the toast from the cards.
+    borderColor: isDark ? colors.thumb : colors.separator,
+    backgroundColor: isDark ? colors.fill : colors.card,
     boxShadow: '0 8px 28px rgba(0, 0, 0, 0.22)',
   },
   texts: { flex: 1, paddingVertical: SPACING.xs },

@@ -31,7 +31,7 @@ export const items: typeof turkishItems = {
   grossedUp: 'Gross on the payslip',
   rate: { label: 'Is the amount monthly or daily?', monthly: 'Month', daily: 'Day' },
   repeats: { title: 'Repeat every month', subtitle: 'Until you stop it' },
-  taxable: { title: 'Taxable', on: 'SGK and tax come off', off: 'Paid with nothing taken off' },
+  taxable: { title: 'Taxable', on: 'SGK and tax are deducted', off: 'Paid without deductions' },
   mealExemption: { title: 'Meal exemption', subtitle: 'No tax or SGK up to the daily limit' },
   label: 'Label (optional)',
   labelPlaceholder: 'Its name on your payslip',

@@ -19,7 +19,7 @@ export const month: typeof turkishMonth = {
   showCurrentMonth: 'Back to this month',
   hasNote: 'has a note',
   beforeEmployment: {
-    title: 'You had not started this job yet',
+    title: 'This month is before your start date',
     message: 'Your start date is %{date}. If that is wrong, change it in Settings.',
     action: 'Go to your first month',
   },

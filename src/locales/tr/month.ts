@@ -1,6 +1,6 @@
 export const month = {
   estimate: 'Tahmini ele geçen',
-  future: 'Gelecek ay',
+  future: 'Başlamadı',
   bracket: '%{rate} vergi dilimindesin',
   nextBracket: '%{month} %{rate}',
   sameBracket: 'Yıl sonuna kadar',
@@ -17,7 +17,7 @@ export const month = {
   showCurrentMonth: 'Bu aya dön',
   hasNote: 'notu var',
   beforeEmployment: {
-    title: 'Bu ay henüz işe başlamamıştın',
+    title: 'Bu ay, işe girişinden önce',
     message: 'İşe giriş tarihin %{date}. Yanlışsa Ayarlar’dan değiştirebilirsin.',
     action: 'İlk ayına git',
   },

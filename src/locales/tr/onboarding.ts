@@ -20,7 +20,7 @@ export const onboarding = {
     description: 'Hepsi isteğe bağlı. Sonra Ayarlar’dan da ekleyebilirsin.',
     retired: 'Emekliyim, çalışıyorum',
     retiredHint: 'Emekliden daha az SGK primi kesilir',
-    payslipTitle: 'Bordron yanındaysa vergin tam tutsun',
+    payslipTitle: 'Bordron varsa vergini tam hesaplayalım',
     noPayslipYet:
       'Bu yıl için henüz bordron olmadığından vergi matrahın sıfırdan başlar. Bordron gelince Ayarlar’dan eşitleyebilirsin.',
   },
@@ -35,8 +35,8 @@ export const profile = {
   },
   preview: {
     grossEquivalent: 'Brüt karşılığı',
-    grossSummary: '%{gross} brütten, tam ay için',
-    netSummary: 'Eline %{net} geçer, tam ay için',
+    grossSummary: '%{gross} brüt maaşla, tam ay için',
+    netSummary: 'Tam ay çalışınca eline %{net} geçer',
     empty: 'Maaşını yaz, hemen hesaplayalım',
     unavailable: 'Bilgilerini yine de kaydedebilirsin; tutarlar güncellemeden sonra görünür.',
   },

@@ -61,7 +61,7 @@ export function OvertimeCard({ draft, hours, error, rules, onChange }: OvertimeC
         />
         <View style={styles.value}>
           {isTyping || error !== undefined ? (
-            <View style={styles.inputFrame}>
+            <View style={[styles.inputFrame, error !== undefined && styles.invalid]}>
               <TextInput
                 aria-label={t('dayEntry.hoursField')}
                 variant="largeTitle"
@@ -136,6 +136,13 @@ const useStyles = createStyles(({ colors }) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   value: { flex: 1 },
   hoursButton: { minHeight: MIN_TARGET_SIZE + 6, justifyContent: 'center' },
-  inputFrame: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.fill },
+  inputFrame: {
+    flexDirection: 'row',
+    borderRadius: RADII.control,
+    borderWidth: 1.5,
+    borderColor: colors.blue.text,
+    backgroundColor: colors.fill,
+  },
+  invalid: { borderColor: colors.red.text },
   input: { textAlign: 'center' },
 }));

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '../../components/Amount';
-import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
+import { MonthStateBadge } from '../../components/MonthStateBadge';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useLedger } from '../../hooks/useLedger';
@@ -22,12 +22,6 @@ export function EstimateCard({
   const { t, formatPercent, formatMonthLocative } = useTranslator();
   const { ratePercent, progress, next } = getBracketPosition(useLedger(), calculation);
   const isClosed = calculation.state === 'closed';
-  const openBadge = isFuture
-    ? ({ icon: 'time', label: t('month.future') } as const)
-    : ({ icon: 'lock-open', label: t('payroll.monthStates.open') } as const);
-  const badge = isClosed
-    ? ({ icon: 'lock-closed', label: t('payroll.monthStates.closed') } as const)
-    : openBadge;
   return (
     <HeroCard>
       <View>
@@ -35,7 +29,7 @@ export function EstimateCard({
           <Text color="onPrimary" maxScale={1.5}>
             {t(isClosed ? 'payroll.takeHome' : 'month.estimate')}
           </Text>
-          <Badge {...badge} color="onPrimary" />
+          <MonthStateBadge isClosed={isClosed} isFuture={isFuture} color="onPrimary" />
         </View>
         <Amount testID="month-net" amount={calculation.result.net} color="onPrimary" />
       </View>

@@ -97,3 +97,9 @@ test('stays on a chosen month when the current month changes', async () => {
 
   expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
 });
+
+test('offers no entry for today before the employment start', async () => {
+  await renderApp({ records: createRecords({ profile: { employmentStart: '2027-05-10' } }) });
+
+  expect(screen.queryByRole('button', { name: 'Log today' })).not.toBeOnTheScreen();
+});

@@ -49,6 +49,7 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
 
   const breakdown = createBreakdown(calculation);
   const notes = breakdown.statutory.filter((line) => line.emphasis === 'note');
+  const netLine = breakdown.other.find((line) => line.key === 'net')!;
   const exportButton = (
     <IconButton
       icon="share-outline"
@@ -68,7 +69,7 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
         />
       }
     >
-      <NetSummaryCard calculation={calculation} />
+      <NetSummaryCard calculation={calculation} isFuture={isFuture} />
       {calculation.state === 'closed' && <ReopenRow month={month} />}
       {isFuture && (
         <Notice hue="blue" icon="time" message={describeRefusal(translator, 'futureMonth', month)} />
@@ -84,7 +85,7 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
         >
           <ListCard>
             {breakdown[section]
-              .filter((line) => line.emphasis !== 'note')
+              .filter((line) => line.emphasis !== 'note' && line !== netLine)
               .map((line) => (
                 <BreakdownRow
                   key={line.key === 'item' ? `${line.item.source}-${line.item.id}` : line.key}
@@ -94,6 +95,11 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
                 />
               ))}
           </ListCard>
+          {section === 'other' && (
+            <ListCard>
+              <BreakdownRow calculation={calculation} line={netLine} notes={[]} />
+            </ListCard>
+          )}
         </Section>
       ))}
       {!isPro && !isFuture && (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '../../components/Amount';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { MonthStateBadge } from '../../components/MonthStateBadge';
 import { Text } from '../../components/Text';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { CalculatedMonth } from '../../payroll/ledger';
@@ -13,7 +13,12 @@ import { type Hue, RADII, SPACING } from '../../theme/tokens';
 
 const SHARE_HUES: Record<PayShare['key'], Hue> = { net: 'green', sgk: 'blue', tax: 'orange', other: 'gray' };
 
-export function NetSummaryCard({ calculation }: { calculation: CalculatedMonth }): ReactNode {
+interface NetSummaryCardProps {
+  calculation: CalculatedMonth;
+  isFuture: boolean;
+}
+
+export function NetSummaryCard({ calculation, isFuture }: NetSummaryCardProps): ReactNode {
   const { t, formatPercent } = useTranslator();
   const { colors } = useTheme();
   const { net } = calculation.result;
@@ -28,11 +33,7 @@ export function NetSummaryCard({ calculation }: { calculation: CalculatedMonth }
           <Text variant="caption" color="secondary">
             {t('payroll.takeHome')}
           </Text>
-          {calculation.state === 'closed' ? (
-            <Badge icon="lock-closed" color="green" label={t('payroll.monthStates.closed')} />
-          ) : (
-            <Badge icon="lock-open" color="blue" label={t('payroll.monthStates.open')} />
-          )}
+          <MonthStateBadge isClosed={calculation.state === 'closed'} isFuture={isFuture} />
         </View>
         <Amount testID="result-net" amount={net} color={net < 0 ? 'red' : 'default'} />
       </View>
