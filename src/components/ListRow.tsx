@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Omitted with large text, which needs the row's full width. */
   icon?: IconName;
   hue?: Hue;
   titleColor?: TextColor;
@@ -40,7 +41,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { hasLargeText } = useTheme();
   const content = (
     <>
-      {icon && <IconDisc icon={icon} hue={hue} />}
+      {icon && !hasLargeText && <IconDisc icon={icon} hue={hue} />}
       <View style={styles.texts}>
         <View style={[styles.titles, hasLargeText && styles.fullWidthTitles]}>
           <Text weight="semibold" color={titleColor}>
