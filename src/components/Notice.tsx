@@ -12,18 +12,19 @@ interface NoticeProps {
   title?: string;
   /** Red marks an error, which screen readers announce. */
   hue?: Hue;
+  /** Omitted with large text, which needs the notice's full width. */
   icon?: IconName;
   /** An action below the message. */
   children?: ReactNode;
 }
 
 export function Notice({ message, title, hue = 'orange', icon, children }: NoticeProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const isError = hue === 'red';
   useErrorAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[hue].tint }]}>
-      <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={hue} />
+      {!hasLargeText && <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={hue} />}
       <View style={styles.texts}>
         {title !== undefined && <Text weight="semibold">{title}</Text>}
         <Text

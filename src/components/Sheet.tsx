@@ -42,7 +42,7 @@ export function Sheet({ title, subtitle, actions, children }: SheetProps): React
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="secondary">
+            <Text variant="caption" color="secondary" maxScale={1.4}>
               {subtitle}
             </Text>
           )}
