@@ -15,7 +15,7 @@ export const backup: typeof turkishBackup = {
     content: 'Your salary details, days, extras and deductions, closed months and payslip checks.',
     encryptionTitle: 'Encrypted with your passphrase',
     encryption:
-      'The file is encrypted on your phone. The passphrase is saved nowhere; if you forget it, the backup cannot be opened.',
+      'The file is encrypted on your phone. The passphrase is never stored; if you forget it, the backup cannot be opened.',
     storageTitle: 'Keep it off your phone',
     storage: 'Save the file to Drive or iCloud, or email it to yourself.',
   },

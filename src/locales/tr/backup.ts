@@ -15,7 +15,7 @@ export const backup = {
     encryptionTitle: 'Parolanla şifrelenir',
     encryption: 'Dosya telefonunda şifrelenir. Parola hiçbir yere kaydedilmez; unutursan yedek açılamaz.',
     storageTitle: 'Telefonun dışında sakla',
-    storage: "Dosyayı Drive'a ya da iCloud'a kaydet veya kendine e-postayla gönder.",
+    storage: 'Dosyayı Drive’a ya da iCloud’a kaydet veya kendine e-postayla gönder.',
   },
   passphrase: {
     label: 'Parola',
@@ -44,7 +44,7 @@ export const backup = {
     chooseFile: 'Yedek dosyasını seç',
     fileTitle: 'Önce yedek dosyanı bul',
     fileHint:
-      "Adı .elegecen ile biter. Drive'a, iCloud'a ya da İndirilenler'e bak; e-postadaysa önce telefonuna indir.",
+      'Adı .elegecen ile biter. Drive’a, iCloud’a ya da İndirilenler’e bak; e-postadaysa önce telefonuna indir.',
     passphraseHint: 'Sen onaylamadan hiçbir kaydın değişmez.',
     contentsTitle: 'Yedekte neler var?',
     changeFile: 'Başka bir dosya seçmek için dokun',
@@ -62,7 +62,7 @@ export const backup = {
       payslipComparisons: 'Bordro kontrolü',
     },
     replaceTitle: 'Bu telefondaki kayıtlar silinecek',
-    replaceMessage: 'Hepsinin yerini yedektekiler alır. Bu işlem geri alınamaz.',
+    replaceMessage: 'Yerlerine yedekteki kayıtlar gelir. Bu işlem geri alınamaz.',
     replace: 'Tüm verileri değiştir',
     confirmTitle: 'Tüm veriler değiştirilsin mi?',
     confirmMessage: '%{date} tarihli yedekte olmayan her kayıt kalıcı olarak silinir.',
@@ -73,7 +73,7 @@ export const backup = {
   },
   progressHint: 'Bu birkaç saniye sürebilir.',
   errors: {
-    tooLarge: "Dosya %{megabytes} MB'tan büyük; bir yedek bu kadar büyük olamaz.",
+    tooLarge: 'Dosya %{megabytes} MB’tan büyük; bir yedek bu kadar büyük olamaz.',
     notBackup: 'Bu dosya bir Elegeçen yedeği değil. Adı .elegecen ile biten dosyayı seç.',
     newerFormat: 'Bu yedek uygulamanın daha yeni bir sürümüyle alınmış. Uygulamayı güncelleyip yeniden dene.',
     damaged: 'Yedek dosyası eksik ya da değiştirilmiş. Dosyayı yeniden indir veya başka bir yedek seç.',

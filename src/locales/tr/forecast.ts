@@ -7,7 +7,7 @@ export const forecast = {
   noHistory: 'Geçmiş yok',
   scenarioBadge: 'Deneme',
   chart: 'Aylara göre tahmini net',
-  legend: { taxChange: 'Dilim ya da istisna değişiyor', baseline: 'Denemeden önce' },
+  legend: { taxChange: 'Dilim ya da istisna değişiyor', baseline: 'Mevcut tahmin' },
   unchanged: 'Bu ay vergi dilimin ve istisnan değişmiyor.',
   causes: {
     newYear: 'Yeni yılda matrah sıfırlanıyor; vergi %{rate} diliminden başlıyor.',

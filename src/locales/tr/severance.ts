@@ -39,7 +39,7 @@ export const severance = {
   weeks: '%{count} hafta',
   noticeFootnote:
     'İşveren bu süreyi tanımadan çıkarırsa ödenir. Gelir vergisi, çıkış ayındaki %{base} kümülatif matrahının üstüne hesaplanır; SGK kesilmez.',
-  underOneYear: 'Henüz bir yılın dolmuyor',
+  underOneYear: 'Bu tarihte bir yılın dolmuyor',
   underOneYearMessage: 'Kıdem tazminatı için en az bir yıl gerekir. Bir yılın %{date} günü doluyor.',
   unknownCeiling: 'Bu tarihin tavanı uygulamada yok',
   unknownCeilingMessage:
