@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLedger } from '../hooks/useLedger';
 import { useTranslator } from '../hooks/useTranslator';
@@ -70,7 +71,7 @@ export function YearGapCard(props: YearGapCardProps): ReactNode {
   const { t } = useTranslator();
   const { targetYear, ...content } = useGapContent(props);
   return (
-    <Card>
+    <Card style={styles.card}>
       <EmptyState {...content}>
         {targetYear !== props.year && (
           <Button
@@ -82,3 +83,8 @@ export function YearGapCard(props: YearGapCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // EmptyState has its own padding.
+  card: { padding: 0 },
+});

@@ -44,7 +44,7 @@ export const reference: typeof turkishReference = {
     disability: 'Monthly disability allowance',
     degree: 'Degree %{degree}',
     stampRate: 'Rate',
-    stampHint: 'Pay up to the minimum wage bears no income tax and no stamp duty.',
+    stampHint: 'Pay up to the minimum wage is free of income tax and stamp duty.',
     source: 'Income Tax General Communiqué no. %{number}.',
     stampSource: 'Stamp Duty Law 488.',
   },

@@ -12,7 +12,7 @@ export const reports: typeof turkishReports = {
   grossAndDeductions: 'Gross\u00A0%{gross} · Deductions\u00A0%{deductions}',
   overtimeHours: '%{hours} of overtime',
   total: 'Total',
-  estimateNote: 'Estimated months have no entries and count at the salary and recurring items.',
+  estimateNote: 'Estimated months have no entries, so they use your salary and recurring items.',
   breakdown: 'From gross to net',
   forecast: { title: 'Forecast', hint: 'The next 12 months' },
   severance: { title: 'Severance & notice', hint: 'If you left today' },

@@ -48,7 +48,7 @@ export const settings: typeof turkishSettings = {
     impact: {
       affectedMonths: 'Affected months: %{months}. Nothing is deleted.',
       excludedClosedMonths:
-        'These closed months stay in Reports but leave your tax base and leave count: %{months}.',
+        'These closed months stay in Reports but no longer count towards your tax base or annual leave: %{months}.',
       recalculatedMonths: 'The tax of these closed months is recalculated: %{months}.',
     },
   },
@@ -59,7 +59,7 @@ export const settings: typeof turkishSettings = {
     count: { one: 'Matched to %{count} payslip', other: 'Matched to %{count} payslips' },
     emptyTitle: 'Make your tax match your payslip',
     explanation:
-      'Your tax bracket depends on what you have earned since January. Months without entries count at salary alone, so if you had overtime or bonuses in them, add the cumulative base from a payslip.',
+      'Your tax bracket depends on what you have earned since January. Months without entries use your salary alone, so if you had overtime or bonuses in them, add the cumulative base from a payslip.',
     listTitle: 'Entered from payslips',
     listHint: 'Each amount replaces our calculation, and the later months of that year continue from it.',
     add: 'Add tax base',

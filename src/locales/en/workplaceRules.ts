@@ -6,7 +6,7 @@ export const workplaceRules: typeof turkishWorkplaceRules = {
   title: 'Workplace rules',
   summary: 'Rest day, sick pay, pension, retirement',
   introduction:
-    'Every workplace runs payroll a little differently. If our figures miss your payslip, match them here.',
+    'Every workplace runs payroll a little differently. If our figures differ from your payslip, adjust the rules here.',
   sections: {
     schedule: 'Your schedule',
     personal: 'Your deductions and allowances',
@@ -45,11 +45,15 @@ export const workplaceRules: typeof turkishWorkplaceRules = {
   },
   sickPayMode: {
     title: 'Sick days',
-    question: 'Are sick days cut from your salary?',
+    question: 'Are sick days deducted from your salary?',
     explanation:
-      'SGK pays sickness benefit separately from the third day; it is not part of this calculation. Some workplaces pay the first two days, and some pay the whole report.',
+      'SGK pays sickness benefit separately from the third day; it is not part of this calculation. Some workplaces pay the first two days, and some pay every sick day.',
     scenario: 'Example: a sick report for 3 days in a row',
-    values: { unpaid: 'All are cut', firstTwoDaysPaid: 'The first two are paid', paid: 'None is cut' },
+    values: {
+      unpaid: 'All are deducted',
+      firstTwoDaysPaid: 'The first two are paid',
+      paid: 'None are deducted',
+    },
   },
   absenceDayBasis: {
     title: 'Missing days',

@@ -41,7 +41,7 @@ export const monthResult = {
     sgkCeiling: 'Matrah, %{days} için SGK tavanıyla sınırlandı.',
     sgkCarryOver: 'Önceki aylardan devreden prim ve ikramiye: %{amount}',
     retiredUnemployment: 'Emekli çalışanlar işsizlik sigortası ödemez.',
-    taxBase: 'Vergiye tabi kazanç − SGK ve işsizlik payı − varsa sendika aidatı ve engelli indirimi',
+    taxBase: 'Vergiye tabi kazanç − SGK ve işsizlik payı − varsa sendika aidatı ve engellilik indirimi',
     cumulativeBaseEnd: 'Yılın önceki aylarının matrahı + bu ayın matrahı',
     taxBeforeExemption: 'Matrahın her vergi dilimine düşen kısmı × o dilimin oranı',
     minWageTaxExemption:

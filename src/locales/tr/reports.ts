@@ -12,7 +12,7 @@ export const reports = {
   total: 'Toplam',
   estimateNote: 'Tahmini aylarda kayıt yok; maaşa ve düzenli kalemlere göre hesaplandı.',
   breakdown: 'Brütten nete',
-  forecast: { title: 'Maaş tahmini', hint: 'Önümüzdeki 12 ay' },
+  forecast: { title: 'Maaş tahmini', hint: 'Gelecek 12 ay' },
   severance: { title: 'Kıdem ve ihbar', hint: 'Bugün ayrılsan' },
   overtime: {
     title: 'Yıllık mesai',
@@ -23,7 +23,7 @@ export const reports = {
     future: { title: '%{year} henüz başlamadı', message: 'Aylar geldikçe özetin burada oluşacak.' },
     beforeEmployment: 'Henüz işe başlamamıştın',
     beforeTables: {
-      title: '%{year} vergi tabloları uygulamada yok',
+      title: '%{year} için vergi tablosu yok',
       message: 'Hesaplar %{year} ve sonrası için yapılır.',
     },
   },

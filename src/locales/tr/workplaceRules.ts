@@ -4,11 +4,11 @@ export const workplaceRules = {
   title: 'İş yeri kuralları',
   summary: 'Hafta tatili, rapor, BES, emeklilik',
   introduction:
-    'Her iş yeri bordroyu biraz farklı hesaplar. Hesabımız bordronla tutmuyorsa buradan iş yerine uydur.',
+    'Her iş yeri bordroyu biraz farklı hesaplar. Hesabımız bordronla tutmuyorsa kuralları iş yerine göre ayarla.',
   sections: { schedule: 'Çalışma düzenin', personal: 'Kesinti ve indirimlerin', payroll: 'Bordro hesabı' },
   examples: {
-    gain: 'Eline %{amount} fazla geçer',
-    loss: 'Eline %{amount} az geçer',
+    gain: 'Eline %{amount} daha fazla geçer',
+    loss: 'Eline %{amount} daha az geçer',
     noEffect: 'Eline geçen değişmez',
     netPay: 'Eline %{amount} geçer',
     grossPay: 'Netin aynı kalır, brütün %{amount} olur',
@@ -17,7 +17,7 @@ export const workplaceRules = {
   },
   weeklyRestDay: {
     title: 'Hafta tatili',
-    question: 'Haftanın hangi günü tatilsin?',
+    question: 'Hafta tatilin hangi gün?',
     explanation:
       'O gün yaptığın mesai hafta tatili mesaisi olarak seçili gelir. İzne çıktığında o gün izninden düşmez.',
     scenario: 'Örnek: hafta tatilinde 7,5 saat çalışırsan',
@@ -39,7 +39,7 @@ export const workplaceRules = {
   },
   sickPayMode: {
     title: 'Raporlu günler',
-    question: 'Rapor alınca maaşından kesiliyor mu?',
+    question: 'Raporlu olduğun günler maaşından kesiliyor mu?',
     explanation:
       'SGK rapor parasını üçüncü günden başlayarak ayrıca öder; o para bu hesaba girmez. Bazı iş yerleri ilk iki günü, bazıları raporun tamamını kesmeden öder.',
     scenario: 'Örnek: 3 gün üst üste rapor alırsan',
@@ -47,11 +47,11 @@ export const workplaceRules = {
   },
   absenceDayBasis: {
     title: 'Eksik gün hesabı',
-    question: 'Gelmediğin gün kaç günden düşülüyor?',
+    question: 'Eksik günün olunca ay kaç gün sayılıyor?',
     explanation:
       'Bazı bordrolar her ayı 30 gün sayar, bazıları ayın gerçek gün sayısından düşer. 31 çeken bir ayda bir gün gelmediğinde bordronda 29 gün yazıyorsa ilki, 30 gün yazıyorsa ikincisi geçerli.',
     scenario: 'Örnek: 31 çeken ayda 1 gün gelmezsen',
-    values: { thirtyDay: 'Her ay 30 günden', calendar: 'Ayın gerçek gününden' },
+    values: { thirtyDay: 'Her ay 30 gün', calendar: 'Ayın gerçek gün sayısı' },
   },
   netContractBasis: {
     title: 'Net maaşta mesai',
@@ -78,8 +78,8 @@ export const workplaceRules = {
     values: { notRetired: 'Emekli değilim', retired: 'Emekliyim, çalışıyorum' },
   },
   disabilityDegree: {
-    title: 'Engelli indirimi',
-    question: 'Engelli vergi indirimin var mı?',
+    title: 'Engellilik indirimi',
+    question: 'Engellilik vergi indirimin var mı?',
     explanation:
       'Vergi dairesinden indirim yazın varsa, derecene göre belirlenen tutar her ay vergi matrahından düşülür.',
     scenario: FULL_MONTH_SCENARIO,

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
+import { ExplanationCard } from '../../components/ExplanationCard';
 import type { IconName } from '../../components/Icon';
-import { IconDisc } from '../../components/IconDisc';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { ScreenProps } from '../../navigation/routes';
-import { type Hue, SPACING } from '../../theme/tokens';
+import type { Hue } from '../../theme/tokens';
 
 const SECTIONS = {
   disclaimer: [
@@ -39,21 +36,14 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t(`legal.${document}.title`)} />}>
       {SECTIONS[document].map(({ key, icon, hue }) => (
-        <Card key={key}>
-          <View style={styles.headingRow}>
-            <IconDisc icon={icon} hue={hue} />
-            <Text role="heading" variant="headline" style={styles.heading}>
-              {t(`legal.${key}.heading`)}
-            </Text>
-          </View>
-          <Text color="secondary">{t(`legal.${key}.body`)}</Text>
-        </Card>
+        <ExplanationCard
+          key={key}
+          icon={icon}
+          hue={hue}
+          heading={t(`legal.${key}.heading`)}
+          body={t(`legal.${key}.body`)}
+        />
       ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  heading: { flex: 1 },
-});

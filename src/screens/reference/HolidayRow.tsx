@@ -27,6 +27,9 @@ interface HolidayRowProps {
   timing: 'past' | 'next' | 'later';
 }
 
+/** Keeps the longest word of a holiday's name on one line on a 320 pt screen. */
+const TEXT_MAX_SCALE = 1.6;
+
 const DATE_TEXT_COLORS = { past: 'secondary', next: 'onPrimary', later: 'indigo' } as const;
 
 export function HolidayRow({ period, timing }: HolidayRowProps): ReactNode {
@@ -44,10 +47,10 @@ export function HolidayRow({ period, timing }: HolidayRowProps): ReactNode {
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text weight={timing === 'past' ? 'regular' : 'semibold'}>
+        <Text weight={timing === 'past' ? 'regular' : 'semibold'} maxScale={TEXT_MAX_SCALE}>
           {translator.formatHolidayName(period.name)}
         </Text>
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" maxScale={TEXT_MAX_SCALE}>
           {describeHolidayDays(translator, period)}
         </Text>
       </View>

@@ -9,8 +9,8 @@ import { ReferenceHero } from './ReferenceHero';
 
 const TILES = [
   { key: 'entitled', icon: 'ribbon', hue: 'indigo' },
-  { key: 'used', icon: 'sunny', hue: 'orange' },
-  { key: 'remaining', icon: 'leaf', hue: 'green' },
+  { key: 'used', icon: 'checkmark-circle', hue: 'blue' },
+  { key: 'remaining', icon: 'sunny', hue: 'green' },
 ] as const;
 
 export function LeaveSummary({ balance }: { balance: LeaveBalance }): ReactNode {

@@ -23,8 +23,7 @@ function LeaveDetails({ balance }: { balance: LeaveBalance }): ReactNode {
     <ListCard>
       {isFirstYear ? (
         <ListRow
-          icon="sunny"
-          hue="orange"
+          icon="checkmark-circle"
           title={t('reference.leave.usedInAdvance')}
           value={formatDayCount(usedDayCount)}
         />
@@ -48,7 +47,7 @@ function LeaveDetails({ balance }: { balance: LeaveBalance }): ReactNode {
       {carriedOverDayCount !== null && (
         <ListRow
           icon="arrow-redo"
-          hue="teal"
+          hue="green"
           title={t('reference.leave.carriedOver')}
           subtitle={t('reference.leave.carriedOverHint')}
           value={formatDayCount(carriedOverDayCount)}
@@ -58,7 +57,7 @@ function LeaveDetails({ balance }: { balance: LeaveBalance }): ReactNode {
       {carriedOverDayCount !== null && carriedOverDayCount > 0 && (
         <ListRow
           testID="leave-available"
-          icon="leaf"
+          icon="sunny"
           hue="green"
           title={t('reference.leave.available')}
           value={formatDayCount(Math.max(0, balance.availableDayCount))}

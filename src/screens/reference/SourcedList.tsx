@@ -15,7 +15,7 @@ interface SourcedListProps {
 export function SourcedList({ title, hint, source, children }: SourcedListProps): ReactNode {
   const citation = useTranslator().t('reference.source', { source });
   return (
-    <Section title={title} footnote={hint === undefined ? citation : `${hint} ${citation}`}>
+    <Section title={title} footnote={hint === undefined ? citation : `${hint}\n${citation}`}>
       <ListCard>{children}</ListCard>
     </Section>
   );

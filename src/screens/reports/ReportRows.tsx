@@ -24,6 +24,9 @@ const MONTH_STATE_APPEARANCES: Record<MonthSummary['state'], Appearance> = {
 const WHOLE_LIRA = { hideKurus: true };
 const CHEVRON_SIZE = 16;
 
+/** Keeps an amount and its label on one line on a 320 pt screen. */
+const TEXT_MAX_SCALE = 1.6;
+
 interface RowContentProps {
   title: string;
   totals: PayTotals;
@@ -37,27 +40,35 @@ function RowContent({ title, totals, state }: RowContentProps): ReactNode {
   return (
     <View style={styles.content}>
       <View style={styles.titleRow}>
-        <Text weight={weight}>{title}</Text>
+        <Text maxScale={TEXT_MAX_SCALE} weight={weight}>
+          {title}
+        </Text>
         {appearance && (
           <View style={styles.state}>
             <Icon name={appearance.icon} size={12} color={appearance.hue} />
-            <Text variant="caption" color={appearance.hue}>
+            <Text maxScale={TEXT_MAX_SCALE} variant="caption" color={appearance.hue}>
               {t(`payroll.monthStates.${state}`)}
             </Text>
           </View>
         )}
-        <Text weight={weight} color={totals.net < 0 ? 'red' : 'default'} isNumeric style={styles.net}>
+        <Text
+          maxScale={TEXT_MAX_SCALE}
+          weight={weight}
+          color={totals.net < 0 ? 'red' : 'default'}
+          isNumeric
+          style={styles.net}
+        >
           {formatMoney(totals.net)}
         </Text>
       </View>
-      <Text variant="caption" color="secondary">
+      <Text maxScale={TEXT_MAX_SCALE} variant="caption" color="secondary">
         {t('reports.grossAndDeductions', {
           gross: formatMoney(totals.grossTotal, WHOLE_LIRA),
           deductions: formatMoney(totals.deductions, WHOLE_LIRA),
         })}
       </Text>
       {totals.overtimeHours > 0 && (
-        <Text variant="caption" color="orange">
+        <Text maxScale={TEXT_MAX_SCALE} variant="caption" color="orange">
           {t('reports.overtimeHours', { hours: formatHours(totals.overtimeHours) })}
         </Text>
       )}

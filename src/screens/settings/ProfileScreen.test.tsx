@@ -49,7 +49,7 @@ test('the start date confirmation names the affected, excluded and recalculated 
 
   expect(app.services.dialogs.confirm.mock.calls[0][0].message.split('\n\n')).toEqual([
     'Affected months: January 2027, February 2027. Nothing is deleted.',
-    'These closed months stay in Reports but leave your tax base and leave count: January 2027.',
+    'These closed months stay in Reports but no longer count towards your tax base or annual leave: January 2027.',
     'The tax of these closed months is recalculated: February 2027.',
   ]);
 });

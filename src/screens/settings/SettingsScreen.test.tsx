@@ -10,6 +10,7 @@ import { EMPTY_RECORDS } from '../../records/records';
 test.each([
   [/^Elegeçen Pro/, 'Elegeçen Pro'],
   [/^Privacy/, 'Privacy'],
+  [/^Terms of use/, 'Terms of use'],
   [/^Disclaimer/, 'Disclaimer'],
   [/^Backup/, 'Backup'],
 ])('the row %s opens its screen', async (rowName, heading) => {

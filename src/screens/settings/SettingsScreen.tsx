@@ -46,6 +46,12 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
           />
           <ListRow
+            icon="document-text"
+            hue="gray"
+            title={t('legal.terms.title')}
+            onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+          />
+          <ListRow
             icon="information-circle"
             hue="gray"
             title={t('legal.disclaimer.title')}

@@ -46,7 +46,7 @@ test('shows the gross in the examples of a net salary', async () => {
 test('saves a rule in a year without tables', async () => {
   const app = await openRule(/^Sick days/, { now: '2028-01-05T10:00' });
 
-  await press('None is cut', 'radio');
+  await press('None are deducted', 'radio');
   await press('Save');
 
   expect((await app.readRecords()).profile.sickPayMode).toBe('paid');
