@@ -80,10 +80,12 @@ export function PayslipCheckScreen({ navigation, route }: ScreenProps<'PayslipCh
         <Text variant="title" color="onPrimary">
           {t('payslip.start.heading')}
         </Text>
-        <Text color="onPrimary">{t('payslip.start.intro')}</Text>
+        <Text color="onPrimary" maxScale={1.5}>
+          {t('payslip.start.intro')}
+        </Text>
         <View style={styles.privacy}>
           <Icon name="lock-closed" size={14} color="onPrimary" />
-          <Text variant="caption" color="onPrimary" style={styles.privacyText}>
+          <Text variant="caption" color="onPrimary" maxScale={1.5} style={styles.privacyText}>
             {t('payslip.start.privacy')}
           </Text>
         </View>

@@ -117,7 +117,13 @@ export function FindingNotice({ finding, month, explainsOtherLines }: FindingNot
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  disclosure: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  disclosure: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   disclosureText: { flex: 1 },
   alternative: { gap: 2, paddingVertical: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.separator },
   button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACING.xs },

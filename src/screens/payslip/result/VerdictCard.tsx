@@ -20,7 +20,7 @@ function VerdictText({ check: { verdict, lines } }: { check: PayslipCheck }): Re
   if ('amount' in verdict) {
     return (
       <>
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" maxScale={1.5}>
           {t(`payslip.result.${verdict.kind}`)}
         </Text>
         <Amount amount={verdict.amount} isCompact testID="payslip-verdict-amount" />
