@@ -18,10 +18,10 @@ export function ProCard({ isPro }: { isPro: boolean }): ReactNode {
         <View style={styles.row}>
           <Icon name={isPro ? 'shield-checkmark' : 'sparkles'} size={30} color="onPrimary" />
           <View style={styles.texts}>
-            <Text variant="headline" color="onPrimary">
+            <Text variant="headline" color="onPrimary" maxScale={1.5}>
               {t('pro.title')}
             </Text>
-            <Text variant="caption" color="onPrimary">
+            <Text variant="caption" color="onPrimary" maxScale={1.5}>
               {t(isPro ? 'settings.proActive' : 'settings.proOffer')}
             </Text>
           </View>
