@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { type Hue, SPACING } from '../theme/tokens';
+import { getValueMaxScale } from './getValueMaxScale';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text, type TextColor } from './Text';
@@ -39,6 +40,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     testID,
   } = props;
   const { hasLargeText } = useTheme();
+  const rowStyle = [styles.row, hasLargeText && styles.narrowGap];
   const content = (
     <>
       {icon && !hasLargeText && <IconDisc icon={icon} hue={hue} />}
@@ -57,6 +59,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           <Text
             weight={valueColor === 'secondary' ? 'regular' : 'semibold'}
             color={valueColor}
+            maxScale={getValueMaxScale(value)}
             isNumeric
             style={styles.value}
           >
@@ -69,11 +72,11 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
   return onPress ? (
-    <Touchable testID={testID} onPress={() => onPress()} style={styles.row}>
+    <Touchable testID={testID} onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={rowStyle}>
       {content}
     </View>
   );
@@ -87,6 +90,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  narrowGap: { gap: SPACING.sm },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   titles: { flexGrow: 1, flexBasis: '48%' },
   fullWidthTitles: { flexBasis: '100%' },
