@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
+import { getValueMaxScale } from './getValueMaxScale';
 import { Text, type TextColor } from './Text';
 
 export interface ValueRowProps {
@@ -44,6 +45,7 @@ export const ValueRow = memo(function ValueRow({
         variant={variant}
         color={valueColor ?? color}
         weight={isNote ? 'regular' : 'semibold'}
+        maxScale={getValueMaxScale(value)}
         isNumeric
         style={styles.value}
       >

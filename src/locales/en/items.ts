@@ -34,7 +34,7 @@ export const items: typeof turkishItems = {
   taxable: { title: 'Taxable', on: 'SGK and tax are deducted', off: 'Paid without deductions' },
   mealExemption: { title: 'Meal exemption', subtitle: 'No tax or SGK up to the daily limit' },
   label: 'Label (optional)',
-  labelPlaceholder: 'Its name on your payslip',
+  labelPlaceholder: 'Name on payslip',
   dayCount: {
     label: 'Days worked',
     calendar: 'Counted from the calendar, less days off, leave, sick and missing days.',

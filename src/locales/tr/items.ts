@@ -31,7 +31,7 @@ export const items = {
   taxable: { title: 'Vergiye tabi', on: 'SGK ve vergi kesilir', off: 'Kesintisiz ödenir' },
   mealExemption: { title: 'Yemek istisnası', subtitle: 'Günlük sınıra kadar vergi ve SGK kesilmez' },
   label: 'Açıklama (isteğe bağlı)',
-  labelPlaceholder: 'Bordroda geçen adı',
+  labelPlaceholder: 'Bordrodaki adı',
   dayCount: {
     label: 'Çalıştığın gün',
     calendar: 'Takvimden sayıldı: tatil, izin, rapor ve eksik günler hariç.',
