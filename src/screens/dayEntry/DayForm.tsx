@@ -106,7 +106,7 @@ export function DayForm({ date, titles, savedEntry, initialDraft }: DayFormProps
           onPress={() => navigation.replace('DateRange', { firstDate: date, status })}
         />
       )}
-      <DayEffectRow ledger={ledger} entry={entry} />
+      {hoursError === undefined && <DayEffectRow ledger={ledger} entry={entry} />}
       <Card style={styles.note}>
         <Icon name="create-outline" />
         <TextInput
