@@ -1,11 +1,12 @@
 import { getMedian } from '../scripts/bench/median';
 
-const CPU_THROTTLING_RATE = 4;
+export const CPU_THROTTLING_RATE = Number(process.env.CPU_THROTTLING_RATE ?? 4);
 
-/** Slows the page's main thread, as a stand-in for a slow phone. */
+/** Slows the page's main thread, as a stand-in for a slow phone. Returns a function that ends this. */
 export async function throttleCpu(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
+  return () => session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
 }
 
 /** Defines `window.waitForPaint(selector, text)`, which resolves to the time of the first frame that shows `text`. */
