@@ -20,7 +20,7 @@ export function EmptyState({ icon, hue = 'indigo', title, message, children }: E
   return (
     <View style={styles.container}>
       <IconDisc icon={icon} hue={hue} size={72} />
-      <Text role="heading" variant="headline" align="center" style={styles.spaced}>
+      <Text role="heading" aria-level={1} variant="headline" align="center" style={styles.spaced}>
         {title}
       </Text>
       {message !== undefined && (
