@@ -15,6 +15,8 @@ module.exports = function configureMetro(config) {
     const options = await getDefaultTransformOptions(...parameters);
     return { ...options, transform: { ...options.transform, inlineRequires: true } };
   };
+  // Metro's cache is shared by every checkout on a machine, but a compiled DOM component holds its absolute path.
+  config.cacheVersion = config.projectRoot;
   config.resolver.sourceExts.push('sql');
   config.resolver.blockList.push(UNUSED_ICON_FAMILIES, MOMENT);
   return config;
