@@ -66,8 +66,8 @@ test.each([
   [2028, 'future'],
   [2023, 'missingTables'],
   [2020, 'beforeEmployment'],
-])('explains why %d has no months', (year, gap) => {
-  expect(summarizeTestYear(RECORDS, year)).toMatchObject({ months: [], gap });
+])('explains why %d has no months', (year, emptyReason) => {
+  expect(summarizeTestYear(RECORDS, year)).toMatchObject({ months: [], emptyReason });
 });
 
 test('overtime usage excludes future months', () => {

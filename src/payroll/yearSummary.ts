@@ -33,13 +33,15 @@ export interface MonthSummary {
   totals: PayTotals;
 }
 
+export type EmptyYearReason = 'future' | 'beforeEmployment' | 'missingTables';
+
 export interface YearSummary {
   year: number;
   /** The months up to the current one that have a result, in chronological order. */
   months: MonthSummary[];
   totals: PayTotals;
   /** Why the year has no results other than closed months. */
-  gap: 'future' | 'beforeEmployment' | 'missingTables' | null;
+  emptyReason: EmptyYearReason | null;
 }
 
 export interface OvertimeUsage {
@@ -75,7 +77,7 @@ export function sumPayTotals(calculations: CalculatedMonth[]): PayTotals {
   };
 }
 
-function findGap(ledger: Ledger, year: number, startedMonths: MonthKey[]): YearSummary['gap'] {
+function findEmptyReason(ledger: Ledger, year: number, startedMonths: MonthKey[]): EmptyYearReason | null {
   const lastMonth = startedMonths[startedMonths.length - 1];
   if (lastMonth === undefined) {
     return 'future';
@@ -97,7 +99,7 @@ export function summarizeYear(ledger: Ledger, year: number, today: DateKey): Yea
       totals: sumPayTotals([calculation]),
     })),
     totals: sumPayTotals(calculations),
-    gap: findGap(ledger, year, startedMonths),
+    emptyReason: findEmptyReason(ledger, year, startedMonths),
   };
 }
 

@@ -21,7 +21,7 @@ export const reports: typeof turkishReports = {
     remaining: '%{hours} left before the legal limit.',
     exceeded: 'You are %{hours} over the legal limit. Overtime above it must still be paid.',
   },
-  gaps: {
+  emptyYear: {
     future: { title: '%{year} has not started', message: 'Your summary will appear here month by month.' },
     beforeEmployment: 'You had not started this job',
     beforeTables: {

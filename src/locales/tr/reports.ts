@@ -19,7 +19,7 @@ export const reports = {
     remaining: 'Yasal sınıra %{hours} kaldı.',
     exceeded: 'Yasal sınırı %{hours} aştın. Sınırın üstündeki mesainin de ödenmesi gerekir.',
   },
-  gaps: {
+  emptyYear: {
     future: { title: '%{year} henüz başlamadı', message: 'Aylar geldikçe özetin burada oluşacak.' },
     beforeEmployment: 'Henüz işe başlamamıştın',
     beforeTables: {

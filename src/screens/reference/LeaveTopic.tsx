@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { EmptyYearCard } from '../../components/EmptyYearCard';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { YearGapCard } from '../../components/YearGapCard';
 import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
 import { getDateInYear, getYear } from '../../payroll/dates';
@@ -109,7 +109,7 @@ export function LeaveTopic({
   return (
     <>
       {isBeforeEmployment ? (
-        <YearGapCard gap="beforeEmployment" year={year} onShowYear={onShowYear} />
+        <EmptyYearCard reason="beforeEmployment" year={year} onShowYear={onShowYear} />
       ) : (
         <>
           <LeaveSummary balance={balance} />

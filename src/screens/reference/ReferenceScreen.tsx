@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
+import { EmptyYearCard } from '../../components/EmptyYearCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { YearArrows } from '../../components/YearArrows';
-import { YearGapCard } from '../../components/YearGapCard';
 import { useLedger } from '../../hooks/useLedger';
 import { useSelectedYear } from '../../hooks/useSelectedYear';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -27,7 +27,7 @@ export function ReferenceScreen(): ReactNode {
       return <LeaveTopic year={year} onShowYear={selectYear} />;
     }
     if (params === undefined) {
-      return <YearGapCard gap="missingTables" year={year} onShowYear={selectYear} />;
+      return <EmptyYearCard reason="missingTables" year={year} onShowYear={selectYear} />;
     }
     switch (topic) {
       case 'tax':

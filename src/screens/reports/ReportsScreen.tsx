@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '../../components/Amount';
 import { Card } from '../../components/Card';
+import { EmptyYearCard } from '../../components/EmptyYearCard';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { YearArrows } from '../../components/YearArrows';
-import { YearGapCard } from '../../components/YearGapCard';
 import { useLedger } from '../../hooks/useLedger';
 import { useSelectedYear } from '../../hooks/useSelectedYear';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -63,7 +63,9 @@ export function ReportsScreen(): ReactNode {
           <YearChart summary={summary} />
         </Card>
       ) : (
-        summary.gap && <YearGapCard gap={summary.gap} year={year} onShowYear={selectYear} />
+        summary.emptyReason && (
+          <EmptyYearCard reason={summary.emptyReason} year={year} onShowYear={selectYear} />
+        )
       )}
       <ProTiles />
       {hasResults && <ReportRows summary={summary} />}

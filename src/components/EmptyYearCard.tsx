@@ -5,7 +5,7 @@ import { useLedger } from '../hooks/useLedger';
 import { useTranslator } from '../hooks/useTranslator';
 import { getYear } from '../payroll/dates';
 import { getEarliestTableYear, getLatestTableYear } from '../payroll/projectedTables';
-import type { YearSummary } from '../payroll/yearSummary';
+import type { EmptyYearReason } from '../payroll/yearSummary';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
 import { Button } from './Button';
@@ -13,13 +13,13 @@ import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 
-interface YearGapCardProps {
-  gap: NonNullable<YearSummary['gap']>;
+interface EmptyYearCardProps {
+  reason: EmptyYearReason;
   year: number;
   onShowYear: (year: number) => void;
 }
 
-interface GapContent {
+interface EmptyYearContent {
   icon: IconName;
   title: string;
   message: string;
@@ -27,25 +27,25 @@ interface GapContent {
   targetYear: number;
 }
 
-function useGapContent({ gap, year }: YearGapCardProps): GapContent {
+function useEmptyYearContent({ reason, year }: EmptyYearCardProps): EmptyYearContent {
   const { t, formatDate } = useTranslator();
   const { tables, records } = useLedger();
   const currentYear = getYear(useAppSelector(selectToday));
   const { employmentStart } = records.profile;
   const firstTableYear = getEarliestTableYear(tables);
 
-  if (gap === 'future') {
+  if (reason === 'future') {
     return {
       icon: 'hourglass',
-      title: t('reports.gaps.future.title', { year }),
-      message: t('reports.gaps.future.message'),
+      title: t('reports.emptyYear.future.title', { year }),
+      message: t('reports.emptyYear.future.message'),
       targetYear: currentYear,
     };
   }
-  if (gap === 'beforeEmployment') {
+  if (reason === 'beforeEmployment') {
     return {
       icon: 'briefcase',
-      title: t('reports.gaps.beforeEmployment'),
+      title: t('reports.emptyYear.beforeEmployment'),
       message: t('month.beforeEmployment.message', { date: formatDate(employmentStart) }),
       targetYear: Math.min(currentYear, Math.max(firstTableYear, getYear(employmentStart))),
     };
@@ -53,8 +53,8 @@ function useGapContent({ gap, year }: YearGapCardProps): GapContent {
   if (year < firstTableYear) {
     return {
       icon: 'archive',
-      title: t('reports.gaps.beforeTables.title', { year }),
-      message: t('reports.gaps.beforeTables.message', { year: firstTableYear }),
+      title: t('reports.emptyYear.beforeTables.title', { year }),
+      message: t('reports.emptyYear.beforeTables.message', { year: firstTableYear }),
       targetYear: firstTableYear,
     };
   }
@@ -67,9 +67,9 @@ function useGapContent({ gap, year }: YearGapCardProps): GapContent {
 }
 
 /** Explains why a year has nothing to show, and leads to one that has. */
-export function YearGapCard(props: YearGapCardProps): ReactNode {
+export function EmptyYearCard(props: EmptyYearCardProps): ReactNode {
   const { t } = useTranslator();
-  const { targetYear, ...content } = useGapContent(props);
+  const { targetYear, ...content } = useEmptyYearContent(props);
   return (
     <Card style={styles.card}>
       <EmptyState {...content}>
