@@ -43,7 +43,6 @@ test('requests only the permissions in use once library manifests are merged', a
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.CAMERA',
     'android.permission.INTERNET',
-    'android.permission.VIBRATE',
     'com.android.vending.BILLING',
   ]);
 });
@@ -63,6 +62,10 @@ test.each(['cloud-backup', 'device-transfer'])('excludes every storage domain fr
 
 test('locks the orientation to portrait', () => {
   expect(appManifest.application[0].activity[0].$['android:screenOrientation']).toBe('portrait');
+});
+
+test('launches as singleTop, so that a purchase survives a visit to a banking app', () => {
+  expect(appManifest.application[0].activity[0].$['android:launchMode']).toBe('singleTop');
 });
 
 test('omits the barcode scanner', () => {
