@@ -31,6 +31,12 @@ test('shares a printed PDF under the given name', async () => {
   });
 });
 
+test('prints independently of the Android font scale', async () => {
+  await exporter.sharePdf('2026-03.pdf', '<p>Mart</p>');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+});
+
 test('keeps the file for the receiver after the sheet closes', async () => {
   await exporter.shareFile('2026.csv', 'a;b', 'text/csv');
 

@@ -16,8 +16,13 @@ const UTI_BY_MIME_TYPE: Record<SharedMimeType, string> = {
   'application/octet-stream': 'public.data',
 };
 
-/** A4 in points. Only iOS reads `margins`. */
-const PAGE_LAYOUT = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+/** A4 in points. Only iOS reads `margins`. Without `textZoom`, Android prints at the system font scale. */
+const PAGE_LAYOUT = {
+  width: 595,
+  height: 842,
+  margins: { top: 36, right: 36, bottom: 36, left: 36 },
+  textZoom: 100,
+};
 
 export function createNativeExporter(files: Files): Exporter {
   const shareFile: Exporter['shareFile'] = async (fileName, content, mimeType) => {
