@@ -3,6 +3,7 @@ import { createOvertimeDay, createRecords } from '../../dev/demo/recordBuilders'
 import { createSyntheticTables } from '../../dev/demo/syntheticTables';
 import { TEST_CONTEXT } from '../../test/testContext';
 import { createTestDatabase, failStatement, readStoredRecords, storeRecords } from '../../test/testDatabase';
+import { toDateKey } from '../payroll/dates';
 import { EMPTY_RECORDS, putRows } from '../records/records';
 import { RecordRepository } from './RecordRepository';
 
@@ -33,6 +34,38 @@ test('stores SQL syntax in a note as text', async () => {
   await addDay(repository, day);
 
   expect((await readStoredRecords(database)).days).toEqual([day]);
+});
+
+test.each(['{"a": [1]}', 'null', '007', 'a "quote", a \\ and a\nline break', 'a\u0000b'])(
+  'reads back the note %j unchanged',
+  async (note) => {
+    const { database, repository } = await openRepository();
+    const day = { ...createOvertimeDay('2027-03-02', 1), note };
+
+    await addDay(repository, day);
+
+    expect((await readStoredRecords(database)).days).toEqual([day]);
+  },
+);
+
+test('reads back every valid number of hours unchanged', async () => {
+  const days = Array.from({ length: 2_400 }, (_, index) =>
+    createOvertimeDay(toDateKey(new Date(2020, 0, index + 1)), (index + 1) / 100),
+  );
+
+  const { database } = await openRepository(createRecords({ days }));
+
+  expect((await readStoredRecords(database)).days).toEqual(days);
+});
+
+test('reads rows in key order, whatever the order of their insertion', async () => {
+  const { database, repository } = await openRepository();
+  const days = ['2027-03-01', '2027-03-02'].map((date) => createOvertimeDay(date, 1));
+
+  await addDay(repository, days[1]);
+  await addDay(repository, days[0]);
+
+  expect((await readStoredRecords(database)).days).toEqual(days);
 });
 
 test('applies overlapping updates one after the other', async () => {
