@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { createFakeAds } from '../dev/fakeAds';
@@ -29,6 +30,24 @@ function createMemoryStorage() {
   };
 }
 
+/** Deferred tasks run only when a test calls `runDeferredTasks`. */
+function createDeferredTaskQueue() {
+  const tasks = new Set();
+  return {
+    deferTask(task) {
+      tasks.add(task);
+      return () => tasks.delete(task);
+    },
+    async runDeferredTasks() {
+      // The iteration includes the tasks that each render adds.
+      for (const task of tasks) {
+        tasks.delete(task);
+        await act(async () => task());
+      }
+    },
+  };
+}
+
 export function createTestServices(options) {
   const { database, now = '2027-03-22T10:00', language = 'en', pro = false } = options;
   const clock = { now: new Date(now) };
@@ -36,6 +55,7 @@ export function createTestServices(options) {
   return {
     clock,
     getNow: () => clock.now,
+    ...createDeferredTaskQueue(),
     taxTables: BUNDLED_TAX_TABLES,
     openDatabase: async () => database,
     storage: createMemoryStorage(),

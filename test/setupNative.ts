@@ -13,3 +13,11 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// BottomTabView updates its own state on a timer after each tab change, which no test can wrap in `act`.
+const logError = console.error;
+console.error = (message, componentName, ...details) => {
+  if (componentName !== 'BottomTabView') {
+    logError(message, componentName, ...details);
+  }
+};

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { useSettledValue } from '../hooks/useSettledValue';
 import { MonthScreen } from '../screens/month/MonthScreen';
 import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
@@ -15,12 +16,24 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 }
 
 export function TabNavigator(): ReactNode {
+  // After launch, the other tabs render in the background, one at a time, so that their first visit is quick.
+  const isReportsRendered = useSettledValue(true);
+  const isReferenceRendered = useSettledValue(isReportsRendered);
+  const isSettingsRendered = useSettledValue(isReferenceRendered);
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Month" component={MonthScreen} />
-      <Tabs.Screen name="Reports" getComponent={() => ReportsScreen} />
-      <Tabs.Screen name="Reference" getComponent={() => ReferenceScreen} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tabs.Screen name="Reports" getComponent={() => ReportsScreen} options={{ lazy: !isReportsRendered }} />
+      <Tabs.Screen
+        name="Reference"
+        getComponent={() => ReferenceScreen}
+        options={{ lazy: !isReferenceRendered }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={{ lazy: !isSettingsRendered }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { BUNDLED_TAX_TABLES } from '../payroll/taxTables';
 import { placeholderAds } from './ads';
 import { nativeCamera } from './camera/nativeCamera';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { deferTask } from './deferTask';
 import { nativeDialogs } from './dialogs/nativeDialogs';
 import { nativeDisplay } from './display/nativeDisplay';
 import { DomTaskRunner } from './domTasks/DomTaskRunner';
@@ -30,6 +31,7 @@ export function createNativeServices(options: NativeServiceOptions): Services {
   const domTaskRunner = new DomTaskRunner({ loadTimeoutMs: options.domLoadTimeoutMs });
   return {
     getNow: () => new Date(),
+    deferTask,
     taxTables: BUNDLED_TAX_TABLES,
     openDatabase: () => openNativeDatabase(options.databaseName),
     storage: createNativeStorage(options.storageKeyPrefix),

@@ -6,6 +6,7 @@ import type { Ads } from './ads';
 import type { Billing } from './billing';
 import type { Camera } from './camera/camera';
 import type { DatePickerProps } from './datePicker/datePicker';
+import type { DeferTask } from './deferTask';
 import type { Dialogs } from './dialogs/dialogs';
 import type { Display } from './display/display';
 import type { DomTaskRunner } from './domTasks/DomTaskRunner';
@@ -23,6 +24,7 @@ import type { TextRecognizer } from './textRecognizer/textRecognizer';
 /** Everything that the app takes from its environment. An entry point creates it and passes it to `App`. */
 export interface Services {
   getNow(): Date;
+  deferTask: DeferTask;
   taxTables: TaxTables;
   openDatabase(): Promise<SqlConnection>;
   storage: KeyValueStorage;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '../../components/Amount';
 import { HeroCard } from '../../components/HeroCard';
 import { MonthStateBadge } from '../../components/MonthStateBadge';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -11,6 +10,7 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { getBracketPosition } from '../../payroll/bracketPosition';
 import type { CalculatedMonth } from '../../payroll/ledger';
 import { SPACING } from '../../theme/tokens';
+import { EstimateAmount } from './EstimateAmount';
 
 export function EstimateCard({
   calculation,
@@ -31,7 +31,7 @@ export function EstimateCard({
           </Text>
           <MonthStateBadge isClosed={isClosed} isFuture={isFuture} color="onPrimary" />
         </View>
-        <Amount testID="month-net" amount={calculation.result.net} color="onPrimary" />
+        <EstimateAmount month={calculation.input.month} net={calculation.result.net} />
       </View>
       <ProgressBar progress={progress} label={t('month.bracketProgress')} color="onPrimary" />
       <View style={[styles.row, styles.bracketRow]}>

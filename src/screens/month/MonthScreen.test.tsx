@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { DEMO_RECORDS } from '../../../dev/demo/demoRecords';
 import { createRecords } from '../../../dev/demo/recordBuilders';
@@ -53,6 +53,36 @@ test('shows a closed month as closed', async () => {
   await press('Previous month');
 
   expect(screen.getByText('Closed')).toBeOnTheScreen();
+});
+
+test('announces the new month to screen readers', async () => {
+  await renderApp({ records: TYPICAL_RECORDS });
+
+  await press('Next month');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('April 2027');
+});
+
+test('hides the prepared days of an adjacent month', async () => {
+  const { services } = await renderApp({ records: TYPICAL_RECORDS });
+
+  await services.runDeferredTasks();
+
+  expect(screen.getByLabelText('Thursday 1 April', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('shows the current entries in a month that was prepared before they were saved', async () => {
+  const { services } = await renderApp({ records: TYPICAL_RECORDS });
+  await services.runDeferredTasks();
+  await press('Next month');
+  await press('Thursday 1 April');
+  await press('Leave', 'radio');
+  await press('Save');
+  await press('Previous month');
+
+  await press('Next month');
+
+  expect(screen.getByRole('button', { name: 'Thursday 1 April, Leave' })).toBeOnTheScreen();
 });
 
 test('returns to the current month with the shortcut', async () => {

@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { AccessibilityInfo } from 'react-native';
 
 import { AdSlot } from '../../components/AdSlot';
 import { Button } from '../../components/Button';
@@ -24,20 +23,7 @@ import { ItemsSummary } from './ItemsSummary';
 import { MonthActions } from './MonthActions';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthCounts } from './MonthCounts';
-
-const SWIPE_DISTANCE = 48;
-
-function createSwipeGesture(stepMonth: (monthCount: number) => void): PanGesture {
-  return Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-16, 16])
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) {
-        stepMonth(translationX < 0 ? 1 : -1);
-      }
-    });
-}
+import { MonthPager } from './MonthPager';
 
 export function MonthScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -55,16 +41,15 @@ export function MonthScreen(): ReactNode {
     (newMonth: MonthKey) => {
       playHaptic('selection');
       dispatch(showMonth(newMonth));
+      AccessibilityInfo.announceForAccessibility(formatMonth(newMonth));
     },
-    [dispatch, playHaptic],
+    [dispatch, formatMonth, playHaptic],
   );
 
   const stepMonth = useCallback(
     (monthCount: number) => selectMonth(shiftMonth(selectSelectedMonth(store.getState()), monthCount)),
     [selectMonth, store],
   );
-
-  const swipe = useMemo(() => createSwipeGesture(stepMonth), [stepMonth]);
 
   const arrows = useMemo(
     () => (
@@ -81,51 +66,45 @@ export function MonthScreen(): ReactNode {
       header={<ScreenHeader icon="calendar" title={formatMonth(month)} actions={arrows} />}
       footer={<MonthActions month={month} state={state} today={today} onShowMonth={selectMonth} />}
     >
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={styles.content}>
-          {isCalculated(ledgerMonth) && (
-            <EstimateCard calculation={ledgerMonth} isFuture={month > getMonthKey(today)} />
-          )}
-          {state === 'missingTables' && (
-            <Notice
-              icon="cloud-download"
-              title={describeRefusal(translator, state, month)}
-              message={t('month.missingTablesHint')}
-            />
-          )}
-          {state === 'beforeEmployment' ? (
-            <Card>
-              <EmptyState
-                icon="briefcase"
-                title={t('month.beforeEmployment.title')}
-                message={t('month.beforeEmployment.message', {
-                  date: formatDate(ledger.records.profile.employmentStart),
-                })}
-              >
-                <Button
-                  label={t('month.beforeEmployment.action')}
-                  onPress={() => selectMonth(ledger.hireMonth)}
-                />
-              </EmptyState>
-            </Card>
-          ) : (
-            <>
-              <MonthCalendar month={month} today={today} />
-              {ledger.getDays(month).length === 0 && state !== 'closed' ? (
-                <Notice hue="blue" icon="hand-left" message={t('month.noEntries')} />
-              ) : (
-                <MonthCounts attendance={ledger.getAttendance(month)} />
-              )}
-              <ItemsSummary month={month} />
-            </>
-          )}
-        </View>
-      </GestureDetector>
+      <MonthPager month={month} onStep={stepMonth}>
+        {isCalculated(ledgerMonth) && (
+          <EstimateCard calculation={ledgerMonth} isFuture={month > getMonthKey(today)} />
+        )}
+        {state === 'missingTables' && (
+          <Notice
+            icon="cloud-download"
+            title={describeRefusal(translator, state, month)}
+            message={t('month.missingTablesHint')}
+          />
+        )}
+        {state === 'beforeEmployment' ? (
+          <Card>
+            <EmptyState
+              icon="briefcase"
+              title={t('month.beforeEmployment.title')}
+              message={t('month.beforeEmployment.message', {
+                date: formatDate(ledger.records.profile.employmentStart),
+              })}
+            >
+              <Button
+                label={t('month.beforeEmployment.action')}
+                onPress={() => selectMonth(ledger.hireMonth)}
+              />
+            </EmptyState>
+          </Card>
+        ) : (
+          <>
+            <MonthCalendar month={month} today={today} />
+            {ledger.getDays(month).length === 0 && state !== 'closed' ? (
+              <Notice hue="blue" icon="hand-left" message={t('month.noEntries')} />
+            ) : (
+              <MonthCounts attendance={ledger.getAttendance(month)} />
+            )}
+            <ItemsSummary month={month} />
+          </>
+        )}
+      </MonthPager>
       <AdSlot />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 10 },
-});

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/tokens';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
-const WeekdayNames = memo(function WeekdayNames(): ReactNode {
+export const WeekdayHeader = memo(function WeekdayHeader(): ReactNode {
   const { formatWeekday } = useTranslator();
   return (
     <View aria-hidden style={styles.weekdays}>
@@ -26,11 +26,6 @@ const WeekdayNames = memo(function WeekdayNames(): ReactNode {
     </View>
   );
 });
-
-/** The calendar's header. It drops the calendar's props, which change with every month. */
-export function WeekdayHeader(): ReactNode {
-  return <WeekdayNames />;
-}
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', marginBottom: SPACING.xs },
