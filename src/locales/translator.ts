@@ -33,6 +33,8 @@ export interface Translator extends NumberFormat, DateFormat {
 /** Two holidays on one date share a name, joined by this separator. */
 const HOLIDAY_NAME_SEPARATOR = ' / ';
 
+const MAX_CACHED_MESSAGE_COUNT = 2_000;
+
 export function createTranslator(language: Language): Translator {
   const i18n = new I18n({ tr, en }, { locale: language });
   const numberFormat = createNumberFormat(language);
@@ -41,6 +43,9 @@ export function createTranslator(language: Language): Translator {
   const t: Translator['t'] = (key, parameters) => {
     const cacheKey = parameters === undefined ? key : key + JSON.stringify(parameters);
     const message = messages.get(cacheKey) ?? i18n.t<string>(key, parameters);
+    if (messages.size >= MAX_CACHED_MESSAGE_COUNT) {
+      messages.clear();
+    }
     messages.set(cacheKey, message);
     return message;
   };
