@@ -14,6 +14,8 @@ test.each([
   ['45.000,-TL', 4_500_000],
   ['45.000 TRY', 4_500_000],
   ['\u200E45.000,00\n', 4_500_000],
+  ['٤٥٠٠٠٫٥', 4_500_050],
+  ['۴۵۰۰۰', 4_500_000],
   [',50', 50],
   ['0', 0],
 ])('reads the amount %j as %d kuruş', (text, expected) => {
@@ -29,6 +31,8 @@ test.each([
   ['0,500', 'tooManyDecimals'],
   ['45.000.50', 'invalid'],
   ['4.50.000', 'invalid'],
+  ['1250 50', 'invalid'],
+  ['45 TL 50', 'invalid'],
   ['45bin', 'invalid'],
   ['1e5', 'invalid'],
   [',', 'invalid'],
@@ -49,6 +53,7 @@ test.each([
 test.each([
   ['-', 'invalid'],
   ['--500', 'invalid'],
+  ['-1250 50', 'invalid'],
   ['-0,500', 'tooManyDecimals'],
 ])('refuses the signed amount %j as %s', (text, expected) => {
   expect(parseSignedAmount(text)).toEqual({ error: expected });
@@ -60,6 +65,7 @@ test.each([
   ['1,500', 1.5],
   ['7,5 saat', 7.5],
   [' 7, 5 ', 7.5],
+  ['١٫٥', 1.5],
   ['×2', 2],
   ['%3', 3],
 ])('reads the decimal %j as %d', (text, expected) => {
