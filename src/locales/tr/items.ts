@@ -20,6 +20,7 @@ export const items = {
     grossedUp: 'Brütü %{amount}',
     taxFree: 'Vergisiz',
   },
+  kind: 'Ek ödeme mi, kesinti mi?',
   category: 'Tür',
   amount: 'Tutar',
   dailyAmount: 'Günlük tutar',

@@ -41,6 +41,32 @@ describe('a new item', () => {
     );
   });
 
+  test('keeps its amount when it is switched to a deduction', async () => {
+    const app = await openItems(createRecords({ profile: { salaryType: 'net' } }));
+
+    await enterExtra('Bonus', '5000');
+    await press('Deduction', 'radio');
+
+    expect(await saveItem(app)).toEqual(
+      createItem(1, '2027-03', { kind: 'deduction', category: 'advance', amount: toKurus(5_000) }),
+    );
+  });
+
+  test('gets the defaults of an extra when it is switched to one', async () => {
+    const app = await openItems(createRecords({ profile: { salaryType: 'net' } }));
+
+    await press('Add a deduction');
+    await press('Extra', 'radio');
+    await enterText('Amount', '5000');
+
+    expect(await saveItem(app)).toMatchObject({
+      kind: 'earning',
+      category: 'meal',
+      amountType: 'net',
+      taxable: true,
+    });
+  });
+
   test("preselects the type of the month's salary", async () => {
     await openItems(createRecords({ profile: { salaryType: 'net' } }));
 
@@ -122,7 +148,7 @@ describe('days worked', () => {
     await openItems();
 
     await enterExtra('Transport', '100');
-    await press('Day', 'radio');
+    await press('Daily', 'radio');
     await press('5 days', 'radio');
 
     expect(screen.getByTestId('item-total')).toHaveTextContent(/20\sdays₺2,000\.00/);
@@ -171,7 +197,7 @@ describe('days worked', () => {
     const app = await openItems();
 
     await enterExtra('Meal pay', '4000');
-    await press('Day', 'radio');
+    await press('Daily', 'radio');
     await enterText('Days worked', '32');
     await press('Premium', 'radio');
 

@@ -21,6 +21,7 @@ import { DayCountCard } from './DayCountCard';
 import { createEditDraft, createEmptyDraft, usesDayCount } from './itemDraft';
 import { ItemPreview } from './ItemPreview';
 import { formatItemName } from './itemRows';
+import { KindField } from './KindField';
 import { OptionsCard } from './OptionsCard';
 import { RecurringItemActions } from './RecurringItemActions';
 import { ScopeField } from './ScopeField';
@@ -71,7 +72,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
       isForm
       header={
         <ScreenHeader
-          title={t(occurrence ? `items.edit.${kind}` : `items.add.${kind}`)}
+          title={t(occurrence ? `items.edit.${kind}` : `items.add.${form.draft.kind}`)}
           actions={occurrence ? deleteButton : <Badge color="indigo" label={formatMonthName(month)} />}
         />
       }
@@ -85,6 +86,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
           <ScopeField form={form} month={month} endMonth={recurringItem.endMonth} />
         </Card>
       )}
+      {occurrence === undefined && <KindField form={form} />}
       <AmountCard form={form} />
       {form.fields && (
         <ItemPreview ledger={form.ledger} month={month} fields={form.fields} editedItem={editedItem} />

@@ -6,7 +6,7 @@ import { type ItemOccurrence, pickItemFields } from '../../payroll/items';
 import type { AmountType, ItemCategory, ItemFields, ItemKind, Profile } from '../../payroll/types';
 import { LIMITS } from '../../records/fieldSchemas';
 
-/** The state of the item form. A value that the category hides is kept, in case the user switches back. */
+/** The state of the item form. A value that the kind or the category hides is kept, in case the user switches back. */
 export interface ItemDraft extends Omit<ItemFields, 'label' | 'amount' | 'dayCount'> {
   label: string;
   amount: string;
@@ -21,7 +21,7 @@ export interface ItemSubmission extends Pick<ItemDraft, 'appliesOnward' | 'weekl
   fields: ItemFields;
 }
 
-const DEFAULT_CATEGORIES = { earning: 'meal', deduction: 'advance' } as const;
+export const DEFAULT_CATEGORIES = { earning: 'meal', deduction: 'advance' } as const;
 
 export function supportsDailyRate(category: ItemCategory): boolean {
   return category === 'meal' || category === 'transport';
@@ -39,14 +39,13 @@ export function usesDayCount(draft: ItemDraft): boolean {
 }
 
 export function createEmptyDraft(kind: ItemKind, profile: Profile, salaryType: AmountType): ItemDraft {
-  const isEarning = kind === 'earning';
   return {
     kind,
     category: DEFAULT_CATEGORIES[kind],
     label: '',
     amount: '',
-    amountType: isEarning ? salaryType : 'gross',
-    taxable: isEarning,
+    amountType: salaryType,
+    taxable: true,
     isDailyRate: false,
     hasMealExemption: true,
     dayCount: null,
@@ -73,8 +72,11 @@ export function createEditDraft(
 }
 
 function clearHiddenValues(draft: ItemDraft): ItemDraft {
+  const isEarning = draft.kind === 'earning';
   return {
     ...draft,
+    amountType: isEarning ? draft.amountType : 'gross',
+    taxable: isEarning && draft.taxable,
     isDailyRate: draft.isDailyRate && supportsDailyRate(draft.category),
     hasMealExemption: draft.hasMealExemption && supportsMealExemption(draft),
     dayCount: usesDayCount(draft) ? draft.dayCount : null,
