@@ -2,12 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useTranslator } from '../hooks/useTranslator';
 import { Badge } from './Badge';
-
-const APPEARANCES = {
-  open: { icon: 'lock-open', hue: 'blue', labelKey: 'payroll.monthStates.open' },
-  closed: { icon: 'lock-closed', hue: 'green', labelKey: 'payroll.monthStates.closed' },
-  future: { icon: 'time', hue: 'blue', labelKey: 'month.future' },
-} as const;
+import { MONTH_STATE_APPEARANCES } from './monthStateAppearances';
 
 interface MonthStateBadgeProps {
   isClosed: boolean;
@@ -19,6 +14,8 @@ interface MonthStateBadgeProps {
 export function MonthStateBadge({ isClosed, isFuture, color }: MonthStateBadgeProps): ReactNode {
   const { t } = useTranslator();
   const unclosedState = isFuture ? 'future' : 'open';
-  const { icon, hue, labelKey } = APPEARANCES[isClosed ? 'closed' : unclosedState];
-  return <Badge icon={icon} color={color ?? hue} label={t(labelKey)} />;
+  const state = isClosed ? 'closed' : unclosedState;
+  const { icon, hue } = MONTH_STATE_APPEARANCES[state];
+  const label = t(state === 'future' ? 'month.future' : `payroll.monthStates.${state}`);
+  return <Badge icon={icon} color={color ?? hue} label={label} />;
 }

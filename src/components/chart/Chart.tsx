@@ -1,7 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -10,13 +9,12 @@ import { useTheme } from '../../theme/theme';
 import { Text } from '../Text';
 import { ChartTooltip } from './ChartTooltip';
 import { formatTick } from './formatTick';
-import { type ChartScale, createChartScale, createTicks } from './scale';
+import { PlotTouchArea } from './PlotTouchArea';
+import { type ChartScale, createChartScale, createTicks, toPercentage } from './scale';
 
-const PLOT_TOP = 12;
-const PLOT_HEIGHT = 116;
-const COLUMN_LABEL_TOP = PLOT_TOP + PLOT_HEIGHT + 6;
+const PLOT = { top: 12, height: 116 };
+const SVG_HEIGHT = PLOT.top + PLOT.height + 6;
 const LABEL_HEIGHT = 18;
-const HEIGHT = COLUMN_LABEL_TOP + LABEL_HEIGHT;
 /** An upper bound on the width of a character of an axis label, at `AXIS_TEXT.maxScale`. */
 const CHARACTER_WIDTH = 9;
 const AXIS_TEXT = { variant: 'micro', maxScale: 1.2, numberOfLines: 1 } as const;
@@ -40,115 +38,108 @@ interface ChartProps {
   onSelect: (index: number) => void;
   /** Returns the SVG elements of the data. */
   renderMarks: (scale: ChartScale) => ReactNode;
+  /** For marks that cannot take percentages as coordinates, such as a polyline. */
+  onPlotWidthChange?: (width: number) => void;
 }
 
 /** The frame of a chart of amounts: a zero-based axis, and a tooltip that follows a tap or a horizontal drag. */
 export function Chart(props: ChartProps): ReactNode {
-  const { label, points, extraValues = [], selectedIndex, onSelect, renderMarks } = props;
+  const { label, points, extraValues = [], selectedIndex, onSelect, renderMarks, onPlotWidthChange } = props;
   const translator = useTranslator();
   const { colors } = useTheme();
   const playHaptic = useHaptics();
-  const [width, setWidth] = useState(0);
 
   const descriptions = points.flatMap(({ label, value }, index) =>
-    value === null ? [] : [{ index, label, value: translator.formatMoney(value) }],
+    value === null ? [] : [{ index, label, value, amountText: translator.formatMoney(value) }],
   );
   const selected = descriptions.find(({ index }) => index === selectedIndex);
   const ticks = createTicks([...points.map(({ value }) => value ?? 0), ...extraValues]);
-  const left = CHARACTER_WIDTH * Math.max(...ticks.map((tick) => formatTick(translator, tick).length)) + 4;
-  const area = { left, top: PLOT_TOP, width: width - left, height: PLOT_HEIGHT };
-  const scale = createChartScale(area, ticks, points.length);
-  const getColumnLeft = (index: number): number => scale.getX(index) - scale.columnWidth / 2;
+  const tickLabels = ticks.map((tick) => formatTick(translator, tick));
+  const axisWidth = CHARACTER_WIDTH * Math.max(...tickLabels.map((tickLabel) => tickLabel.length)) + 4;
+  const scale = createChartScale(PLOT, ticks, points.length);
+  const selectedPosition = scale.getPosition(selectedIndex);
 
-  function selectColumn({ x }: { x: number }): void {
-    const index = scale.getIndex(x);
+  function selectColumn(position: number): void {
+    const index = scale.getIndex(position);
     if (index !== selectedIndex && points[index]?.value !== null) {
       playHaptic('selection');
       onSelect(index);
     }
   }
 
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(selectColumn),
-    Gesture.Tap().runOnJS(true).maxDistance(12).onStart(selectColumn),
-  );
-
   return (
     <View
       accessible
       role="img"
-      aria-label={`${label}. ${descriptions.map((point) => `${point.label}: ${point.value}`).join('; ')}`}
+      aria-label={`${label}. ${descriptions.map((point) => `${point.label}: ${point.amountText}`).join('; ')}`}
       testID="chart"
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {selected && (
-        <ChartTooltip
-          label={selected.label}
-          value={selected.value}
-          position={width > 0 ? scale.getX(selectedIndex) / width : 0}
-        />
+        <ChartTooltip label={selected.label} value={selected.amountText} position={selectedPosition} />
       )}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.plot}>
-          {width > 0 && (
-            <>
-              <Svg width={width} height={HEIGHT} style={styles.svg}>
-                {selected && (
-                  <Rect
-                    x={scale.getX(selectedIndex) - 1}
-                    width={2}
-                    height={scale.getY(0)}
-                    fill={colors.track}
-                  />
-                )}
-                {ticks.map((tick) => (
-                  <Line
-                    key={tick}
-                    x1={left}
-                    x2={width}
-                    y1={scale.getY(tick)}
-                    y2={scale.getY(tick)}
-                    stroke={tick === 0 ? colors.gray.bright : colors.separator}
-                    strokeWidth={tick === 0 ? 0.5 : 1}
-                  />
-                ))}
-                {renderMarks(scale)}
-              </Svg>
-              {ticks.map((tick) => (
-                <View key={tick} style={[styles.label, { top: scale.getY(tick) - LABEL_HEIGHT / 2 }]}>
-                  <Text {...AXIS_TEXT} weight="regular" color="secondary" isNumeric>
-                    {formatTick(translator, tick)}
-                  </Text>
-                </View>
-              ))}
-              {points.map(({ axisLabel }, index) => (
-                <View
-                  key={index}
-                  style={[
-                    styles.label,
-                    { top: COLUMN_LABEL_TOP, left: getColumnLeft(index), width: scale.columnWidth },
-                  ]}
-                >
-                  <Text
-                    {...AXIS_TEXT}
-                    align="center"
-                    weight={index === selectedIndex ? 'bold' : 'regular'}
-                    color={index === selectedIndex ? 'default' : 'secondary'}
-                  >
-                    {axisLabel}
-                  </Text>
-                </View>
-              ))}
-            </>
-          )}
-        </View>
-      </GestureDetector>
+      <View>
+        {ticks.map((tick, index) => (
+          <Text
+            key={index}
+            {...AXIS_TEXT}
+            weight="regular"
+            color="secondary"
+            isNumeric
+            style={[styles.tickLabel, { top: scale.getY(tick) - LABEL_HEIGHT / 2 }]}
+          >
+            {tickLabels[index]}
+          </Text>
+        ))}
+        <PlotTouchArea
+          onTouch={selectColumn}
+          onWidthChange={onPlotWidthChange}
+          style={{ marginLeft: axisWidth }}
+        >
+          <Svg width="100%" height={SVG_HEIGHT}>
+            {ticks.map((tick, index) => (
+              <Line
+                key={index}
+                x2="100%"
+                y1={scale.getY(tick)}
+                y2={scale.getY(tick)}
+                stroke={tick === 0 ? colors.gray.bright : colors.separator}
+                strokeWidth={tick === 0 ? 0.5 : 1}
+              />
+            ))}
+            {selected && (
+              <Line
+                x1={toPercentage(selectedPosition)}
+                x2={toPercentage(selectedPosition)}
+                y2={scale.getY(Math.max(0, selected.value))}
+                stroke={colors.gray.bright}
+                strokeOpacity={0.4}
+                strokeWidth={1.5}
+              />
+            )}
+            {renderMarks(scale)}
+          </Svg>
+          <View style={styles.columnLabels}>
+            {points.map(({ axisLabel }, index) => (
+              <Text
+                key={index}
+                {...AXIS_TEXT}
+                align="center"
+                weight={index === selectedIndex ? 'bold' : 'regular'}
+                color={index === selectedIndex ? 'default' : 'secondary'}
+                style={styles.columnLabel}
+              >
+                {axisLabel}
+              </Text>
+            ))}
+          </View>
+        </PlotTouchArea>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT },
-  svg: { position: 'absolute' },
-  label: { position: 'absolute', height: LABEL_HEIGHT, justifyContent: 'center' },
+  tickLabel: { position: 'absolute', lineHeight: LABEL_HEIGHT },
+  columnLabels: { flexDirection: 'row' },
+  columnLabel: { flex: 1, lineHeight: LABEL_HEIGHT },
 });

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 interface ChartTooltipProps {
   label: string;
   value: string;
-  /** The selected column's centre as a fraction of the chart's width. */
+  /** The selected column's centre as a fraction of the plot's width. */
   position: number;
 }
 

@@ -26,17 +26,17 @@ test('encloses zero and any values in at most five ticks', () => {
 });
 
 describe('createChartScale', () => {
-  const scale = createChartScale({ left: 30, top: 10, width: 120, height: 100 }, [-100, 0, 100], 12);
+  const scale = createChartScale({ top: 10, height: 100 }, [-100, 0, 100], 12);
 
   test('maps the highest tick to the top and the lowest to the bottom', () => {
     expect([100, 0, -100].map(scale.getY)).toEqual([10, 60, 110]);
   });
 
   test('finds the column of its own centre', () => {
-    expect(scale.getIndex(scale.getX(7))).toBe(7);
+    expect(scale.getIndex(scale.getPosition(7))).toBe(7);
   });
 
   test('clamps a position outside the plot to the nearest column', () => {
-    expect([0, 500].map(scale.getIndex)).toEqual([0, 11]);
+    expect([-0.2, 1.5].map(scale.getIndex)).toEqual([0, 11]);
   });
 });

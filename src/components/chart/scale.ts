@@ -19,31 +19,29 @@ export function createTicks(values: Kurus[]): Kurus[] {
   }
 }
 
-export interface PlotArea {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
-/** Maps data to coordinates. Each point has a column of equal width. */
+/** Each point has a column of equal width. Horizontal positions are relative, so drawing needs no measured width. */
 export interface ChartScale {
-  columnWidth: number;
-  /** Returns the centre of the column at `index`. */
-  getX(index: number): number;
+  /** Returns the centre of the column at `index`, as a fraction of the plot's width. */
+  getPosition(index: number): number;
+  /** Returns the index of the column nearest to `position`. */
+  getIndex(position: number): number;
   getY(value: Kurus): number;
-  /** Returns the index of the column nearest to `x`. */
-  getIndex(x: number): number;
 }
 
-export function createChartScale(area: PlotArea, ticks: Kurus[], pointCount: number): ChartScale {
+export function createChartScale(
+  plot: { top: number; height: number },
+  ticks: Kurus[],
+  pointCount: number,
+): ChartScale {
   const minTick = Math.min(...ticks);
   const maxTick = Math.max(...ticks);
-  const columnWidth = area.width / pointCount;
   return {
-    columnWidth,
-    getX: (index) => area.left + (index + 0.5) * columnWidth,
-    getY: (value) => area.top + (area.height * (maxTick - value)) / (maxTick - minTick),
-    getIndex: (x) => Math.max(0, Math.min(pointCount - 1, Math.floor((x - area.left) / columnWidth))),
+    getPosition: (index) => (index + 0.5) / pointCount,
+    getIndex: (position) => Math.max(0, Math.min(pointCount - 1, Math.floor(position * pointCount))),
+    getY: (value) => plot.top + (plot.height * (maxTick - value)) / (maxTick - minTick),
   };
+}
+
+export function toPercentage(fraction: number): `${number}%` {
+  return `${fraction * 100}%`;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-svg';
 
 import { Chart } from '../../components/chart/Chart';
@@ -19,10 +19,6 @@ interface ForecastChartProps {
   onSelect: (index: number) => void;
 }
 
-function formatLinePoints(months: ForecastMonth[], scale: ChartScale): string {
-  return months.map(({ net }, index) => `${scale.getX(index)},${scale.getY(net)}`).join(' ');
-}
-
 function formatDiamondPoints(x: number, y: number, radius: number): string {
   return `${x},${y - radius} ${x + radius},${y} ${x},${y + radius} ${x - radius},${y}`;
 }
@@ -36,9 +32,15 @@ export function ForecastChart({
   const { t, formatMonth, formatMonthName } = useTranslator();
   const { colors } = useTheme();
   const nameWidth = months.length > MAX_ABBREVIATED_COUNT ? 'narrow' : 'abbreviated';
+  const [plotWidth, setPlotWidth] = useState(0);
+  const getX = (index: number, scale: ChartScale): number => scale.getPosition(index) * plotWidth;
+
+  function formatLinePoints(lineMonths: ForecastMonth[], scale: ChartScale): string {
+    return lineMonths.map(({ net }, index) => `${getX(index, scale)},${scale.getY(net)}`).join(' ');
+  }
 
   function renderPoint({ month, net, causes }: ForecastMonth, index: number, scale: ChartScale): ReactNode {
-    const [x, y] = [scale.getX(index), scale.getY(net)];
+    const [x, y] = [getX(index, scale), scale.getY(net)];
     const radius = index === selectedIndex ? 6 : 4;
     const outline = { stroke: colors.card, strokeWidth: 1.5 };
     return causes.some(isTaxCause) ? (
@@ -54,12 +56,15 @@ export function ForecastChart({
   }
 
   function renderMarks(scale: ChartScale): ReactNode {
+    if (plotWidth === 0) {
+      return null;
+    }
     const linePoints = formatLinePoints(months, scale);
     const zeroY = scale.getY(0);
     return (
       <>
         <Polygon
-          points={`${scale.getX(0)},${zeroY} ${linePoints} ${scale.getX(months.length - 1)},${zeroY}`}
+          points={`${getX(0, scale)},${zeroY} ${linePoints} ${getX(months.length - 1, scale)},${zeroY}`}
           fill={colors.blue.bright}
           fillOpacity={0.1}
         />
@@ -96,6 +101,7 @@ export function ForecastChart({
       selectedIndex={selectedIndex}
       onSelect={onSelect}
       renderMarks={renderMarks}
+      onPlotWidthChange={setPlotWidth}
     />
   );
 }

@@ -1,37 +1,34 @@
-import type { ReactNode } from 'react';
-import { Rect } from 'react-native-svg';
+import { memo, type ReactNode } from 'react';
+import { type NumberProp, Rect } from 'react-native-svg';
 
+import { MONTH_STATE_APPEARANCES } from '../../components/monthStateAppearances';
 import type { MonthSummary } from '../../payroll/yearSummary';
 import { useTheme } from '../../theme/theme';
 
-const BAR_STYLES = {
-  closed: { hue: 'blue', fillOpacity: 1, strokeDasharray: undefined },
-  open: { hue: 'indigo', fillOpacity: 0.5, strokeDasharray: undefined },
-  estimated: { hue: 'blue', fillOpacity: 0.14, strokeDasharray: '3 2.5' },
-} as const;
+const MAX_RADIUS = 4;
+
+const BAR_PAINTS = {
+  closed: { fillOpacity: 1 },
+  open: { fillOpacity: 0.5 },
+  estimated: { fillOpacity: 0.14, strokeDasharray: '3 2.5' },
+};
 
 interface BarProps {
   /** Undefined for a month without a result. */
   state: MonthSummary['state'] | undefined;
-  x: number;
+  x: NumberProp;
   y: number;
-  width: number;
+  width: NumberProp;
   height: number;
 }
 
 /** States differ in outline as well as colour: closed is solid, open is lighter, and estimated is dashed. */
-export function Bar({ state, ...frame }: BarProps): ReactNode {
+export const Bar = memo(function Bar({ state, ...frame }: BarProps): ReactNode {
   const { colors } = useTheme();
-  const radius = Math.min(frame.width / 3.5, frame.height / 2);
+  const radius = Math.min(MAX_RADIUS, frame.height / 3);
   if (state === undefined) {
     return <Rect {...frame} rx={radius} fill={colors.gray.tint} />;
   }
-  const { hue, ...paint } = BAR_STYLES[state];
-  const color = colors[hue].bright;
-  return (
-    <>
-      <Rect {...frame} rx={radius} fill={colors.card} />
-      <Rect {...frame} rx={radius} fill={color} {...paint} stroke={color} strokeWidth={1.5} />
-    </>
-  );
-}
+  const color = colors[MONTH_STATE_APPEARANCES[state].hue].bright;
+  return <Rect {...frame} {...BAR_PAINTS[state]} rx={radius} fill={color} stroke={color} strokeWidth={1.5} />;
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -11,7 +11,11 @@ import type { OvertimeUsage } from '../../payroll/yearSummary';
 import { OVERTIME_APPEARANCE } from '../../theme/payrollAppearance';
 import { SPACING } from '../../theme/tokens';
 
-export function OvertimeLimitCard({ usage }: { usage: OvertimeUsage }): ReactNode {
+export const OvertimeLimitCard = memo(function OvertimeLimitCard({
+  usage,
+}: {
+  usage: OvertimeUsage;
+}): ReactNode {
   const { t, formatNumber, formatHours, formatHoursShort } = useTranslator();
   const isExceeded = usage.remainingHours < 0;
   const hue = isExceeded ? 'red' : OVERTIME_APPEARANCE.hue;
@@ -31,7 +35,7 @@ export function OvertimeLimitCard({ usage }: { usage: OvertimeUsage }): ReactNod
       </Text>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, gap: SPACING.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ActionTile, ActionTileRow } from '../../components/ActionTile';
 import { Badge } from '../../components/Badge';
@@ -12,7 +12,7 @@ const TILES = [
   { route: 'Severance', textKey: 'severance', icon: 'briefcase', hue: 'green' },
 ] as const;
 
-export function ProTiles(): ReactNode {
+export const ProTiles = memo(function ProTiles(): ReactNode {
   const navigation = useNavigation();
   const { t } = useTranslator();
   const isPro = useAppSelector(selectIsPro);
@@ -31,4 +31,4 @@ export function ProTiles(): ReactNode {
       ))}
     </ActionTileRow>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
+import { MONTH_STATE_APPEARANCES } from '../../components/monthStateAppearances';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -12,17 +13,9 @@ import { getMonthNumber, type MonthKey } from '../../payroll/dates';
 import type { MonthSummary, PayTotals, YearSummary } from '../../payroll/yearSummary';
 import { showMonth } from '../../store/calendarSlice';
 import { useAppDispatch } from '../../store/hooks';
-import type { Appearance } from '../../theme/payrollAppearance';
 import { SPACING } from '../../theme/tokens';
 
-const MONTH_STATE_APPEARANCES: Record<MonthSummary['state'], Appearance> = {
-  closed: { icon: 'lock-closed', hue: 'blue' },
-  open: { icon: 'lock-open-outline', hue: 'indigo' },
-  estimated: { icon: 'ellipse-outline', hue: 'gray' },
-};
-
 const WHOLE_LIRA = { hideKurus: true };
-const CHEVRON_SIZE = 16;
 
 /** Keeps an amount and its label on one line on a 320 pt screen. */
 const TEXT_MAX_SCALE = 1.6;
@@ -38,18 +31,18 @@ function RowContent({ title, totals, state }: RowContentProps): ReactNode {
   const appearance = state && MONTH_STATE_APPEARANCES[state];
   const weight = state ? 'semibold' : 'bold';
   return (
-    <View style={styles.content}>
+    <>
       <View style={styles.titleRow}>
-        <Text maxScale={TEXT_MAX_SCALE} weight={weight}>
+        <Text maxScale={TEXT_MAX_SCALE} weight={weight} style={styles.title}>
           {title}
         </Text>
         {appearance && (
-          <View style={styles.state}>
+          <>
             <Icon name={appearance.icon} size={12} color={appearance.hue} />
             <Text maxScale={TEXT_MAX_SCALE} variant="caption" color={appearance.hue}>
               {t(`payroll.monthStates.${state}`)}
             </Text>
-          </View>
+          </>
         )}
         <Text
           maxScale={TEXT_MAX_SCALE}
@@ -72,12 +65,12 @@ function RowContent({ title, totals, state }: RowContentProps): ReactNode {
           {t('reports.overtimeHours', { hours: formatHours(totals.overtimeHours) })}
         </Text>
       )}
-    </View>
+    </>
   );
 }
 
 /** The year's months, latest first, and their total. */
-export function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
+export const ReportRows = memo(function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { t, formatMonthName } = useTranslator();
@@ -100,28 +93,19 @@ export function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
             style={styles.row}
           >
             <RowContent title={formatMonthName(month)} totals={totals} state={state} />
-            <Icon name="chevron-forward" size={CHEVRON_SIZE} />
           </Touchable>
         ))}
-        <View accessible testID="report-total" style={[styles.row, styles.totalRow]}>
+        <View accessible testID="report-total" style={styles.row}>
           <RowContent title={t('reports.total')} totals={summary.totals} />
         </View>
       </ListCard>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: 10,
-    marginRight: -SPACING.xs,
-  },
-  totalRow: { paddingRight: CHEVRON_SIZE + SPACING.xs },
-  content: { flex: 1, gap: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  state: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  row: { gap: 1, paddingVertical: 10 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  title: { marginRight: SPACING.xs },
   net: { marginLeft: 'auto', maxWidth: '100%' },
 });

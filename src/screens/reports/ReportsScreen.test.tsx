@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { closeMonths, createOvertimeDay, createRecords } from '../../../dev/demo/recordBuilders';
 import { press, renderApp } from '../../../test/renderApp';
@@ -44,8 +44,6 @@ test('opens the month of a row', async () => {
 
 test('describes the chart to screen readers', async () => {
   await openReports();
-
-  fireEvent(screen.getByTestId('chart'), 'layout', { nativeEvent: { layout: { width: 320 } } });
 
   expect(screen.getByTestId('chart')).toHaveAccessibleName(
     'Take-home pay by month. January: ₺54,060.70; February: ₺54,060.70; March: ₺55,025.83',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '../../components/Amount';
@@ -30,8 +30,8 @@ export function ReportsScreen(): ReactNode {
   const ledger = useLedger();
   const today = useAppSelector(selectToday);
   const [year, selectYear] = useSelectedYear();
-  const summary = summarizeYear(ledger, year, today);
-  const overtimeUsage = getOvertimeUsage(ledger, year, today);
+  const summary = useMemo(() => summarizeYear(ledger, year, today), [ledger, year, today]);
+  const overtimeUsage = useMemo(() => getOvertimeUsage(ledger, year, today), [ledger, year, today]);
   const hasResults = summary.months.length > 0;
 
   const actions = (

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Chart } from '../../components/chart/Chart';
-import type { ChartScale } from '../../components/chart/scale';
+import { type ChartScale, toPercentage } from '../../components/chart/scale';
 import { Text } from '../../components/Text';
 import { useTranslator } from '../../hooks/useTranslator';
 import { listMonthsInYear, type MonthKey } from '../../payroll/dates';
@@ -12,7 +12,8 @@ import { SPACING } from '../../theme/tokens';
 import { Bar } from './Bar';
 
 const MONTH_STATES = ['closed', 'open', 'estimated'] as const;
-const BAR_WIDTH_RATIO = 0.62;
+/** As a fraction of the plot's width. */
+const BAR_WIDTH = 0.62 / 12;
 const MIN_BAR_HEIGHT = 4;
 
 function Legend({ summary }: { summary: YearSummary }): ReactNode {
@@ -35,7 +36,7 @@ function Legend({ summary }: { summary: YearSummary }): ReactNode {
 }
 
 /** One bar of take-home pay per month. The latest month is selected at first. */
-export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
+export const YearChart = memo(function YearChart({ summary }: { summary: YearSummary }): ReactNode {
   const { t, formatMonthName } = useTranslator();
   const columns = listMonthsInYear(summary.year).map((month) => ({
     month,
@@ -45,8 +46,7 @@ export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
   const selected =
     summary.months.find(({ month }) => month === touchedMonth) ?? summary.months[summary.months.length - 1];
 
-  function renderBars({ columnWidth, getX, getY }: ChartScale): ReactNode {
-    const width = columnWidth * BAR_WIDTH_RATIO;
+  function renderBars({ getPosition, getY }: ChartScale): ReactNode {
     return columns.map(({ monthSummary }, index) => {
       const net = monthSummary?.totals.net ?? 0;
       const height = Math.max(MIN_BAR_HEIGHT, Math.abs(getY(net) - getY(0)));
@@ -55,9 +55,9 @@ export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
         <Bar
           key={index}
           state={monthSummary?.state}
-          x={getX(index) - width / 2}
+          x={toPercentage(getPosition(index) - BAR_WIDTH / 2)}
           y={y}
-          width={width}
+          width={toPercentage(BAR_WIDTH)}
           height={height}
         />
       );
@@ -65,7 +65,7 @@ export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
   }
 
   return (
-    <View style={styles.chart}>
+    <>
       <Chart
         label={t('reports.chart')}
         points={columns.map(({ month, monthSummary }) => ({
@@ -78,12 +78,11 @@ export function YearChart({ summary }: { summary: YearSummary }): ReactNode {
         renderMarks={renderBars}
       />
       <Legend summary={summary} />
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
