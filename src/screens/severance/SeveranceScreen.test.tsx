@@ -87,6 +87,12 @@ test.each([
   expect(screen.queryByTestId('termination-total')).toBeNull();
 });
 
+test('marks a prefilled salary that is above the amount limit', async () => {
+  await openSeverance({ profile: { salaryType: 'net', monthlyAmount: toKurus(9_000_000) } });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/10,000,000/);
+});
+
 test('names the day on which the first year is complete', async () => {
   await openSeverance({ profile: { employmentStart: '2026-09-01' } });
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -96,6 +96,10 @@ export function useTerminationForm(): TerminationForm {
   const { dirtyFields } = form.formState;
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   const { endDate } = values;
+
+  // The form validates only what is typed, but a prefilled amount can be out of range too.
+  const { trigger } = form;
+  useEffect(() => void trigger(PREFILLED_NAMES), [trigger, endDate]);
 
   function changeEndDate(nextEndDate: DateKey): void {
     form.setValue('endDate', nextEndDate);
