@@ -20,7 +20,7 @@ export interface DateFormat {
   formatMonth(month: MonthKey): string;
   /** `Mart` */
   formatMonthName(month: MonthKey, width?: NameWidth): string;
-  /** `Mart'ta` in Turkish and `in March` in English. */
+  /** `Mart’ta` in Turkish and `in March` in English. */
   formatMonthLocative(month: MonthKey): string;
   /** `22 Mart 2027` */
   formatDate(date: DateKey): string;

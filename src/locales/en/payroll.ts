@@ -3,9 +3,9 @@ import type { payroll as turkishPayroll } from '../tr/payroll';
 export const payroll: typeof turkishPayroll = {
   takeHome: 'Take-home pay',
   netEffects: {
-    gain: 'Adds to take-home',
-    loss: 'Comes off take-home',
-    noEffect: 'Take-home pay stays the same',
+    gain: 'Adds to net pay',
+    loss: 'Comes off net pay',
+    noEffect: 'Net pay stays the same',
   },
   amountTypes: { gross: 'Gross', net: 'Net' },
   monthStates: { open: 'Open', closed: 'Closed', estimated: 'Estimated' },
@@ -53,12 +53,12 @@ export const payroll: typeof turkishPayroll = {
 
 /** Keyed by the Turkish names in the tax tables. */
 export const HOLIDAY_NAMES: Record<string, string> = {
-  Yılbaşı: "New Year's Day",
+  Yılbaşı: 'New Year’s Day',
   'Ramazan Bayramı Arifesi': 'Ramadan Feast Eve',
   'Ramazan Bayramı': 'Ramadan Feast',
-  'Ulusal Egemenlik ve Çocuk Bayramı': "National Sovereignty and Children's Day",
+  'Ulusal Egemenlik ve Çocuk Bayramı': 'National Sovereignty and Children’s Day',
   'Emek ve Dayanışma Günü': 'Labour and Solidarity Day',
-  "Atatürk'ü Anma, Gençlik ve Spor Bayramı": 'Atatürk Commemoration, Youth and Sports Day',
+  'Atatürk’ü Anma, Gençlik ve Spor Bayramı': 'Atatürk Commemoration, Youth and Sports Day',
   'Kurban Bayramı Arifesi': 'Sacrifice Feast Eve',
   'Kurban Bayramı': 'Sacrifice Feast',
   'Demokrasi ve Millî Birlik Günü': 'Democracy and National Unity Day',

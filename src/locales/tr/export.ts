@@ -18,7 +18,7 @@ export const exportMessages = {
   earningsTable: 'Çalışma ve kazançlar',
   deductionsTable: 'Kesintiler ve ele geçen',
   monthStates: {
-    closed: 'Kapatılmış ay',
+    closed: 'Kapalı ay',
     open: 'Ay açık, tutarlar değişebilir',
     estimated: 'Kayıt yok, tutarlar tahmini',
   },

@@ -31,11 +31,11 @@ export const forecast = {
     'Sonraki yılın vergi dilimleri ve asgari ücreti henüz belli değil; işaretli aylarda %{year} tabloları kullanıldı.',
   netContract: 'Maaşın net olduğu için dilim farkı maaşına değil, mesai ve brüt ek ödemelerine yansır.',
   averages: 'Kullanılan aylık ortalamalar',
-  averagedMonths: 'Bitirdiğin aylardan: %{months}.',
+  averagedMonths: 'Kapalı aylardan: %{months}.',
   appliedAsIs: 'Planlı zamların, her ay tekrarlananlar ve ileri tarihli kayıtların olduğu gibi eklenir.',
   extras: 'Tek seferlik ek ödemeler',
   noHistoryMessage:
-    'Henüz bitirdiğin bir ay olmadığı için tahmin yalnızca maaşına dayanıyor. Ayları bitirdikçe mesai ve prim ortalaman da eklenir.',
+    'Henüz kapalı bir ay olmadığı için tahmin yalnızca maaşına dayanıyor. Ayları kapattıkça mesai ve prim ortalaman da eklenir.',
   scenario: {
     open: 'Zam ya da mesai dene',
     title: 'Ya şöyle olursa?',

@@ -6,7 +6,7 @@ export const monthResult = {
   finish: 'Ayı bitir',
   finished: '%{month} kapatıldı',
   done: 'Tamam',
-  closedTitle: 'Bu ayı bitirdin',
+  closedTitle: 'Bu ay kapalı',
   closedHint: 'Kayıtları kilitli.',
   proTitle: 'Bordron doğru mu?',
   proHint: 'Satır satır karşılaştır, farkın nedenini gör',

@@ -2,7 +2,7 @@ export const payroll = {
   takeHome: 'Ele geçen',
   netEffects: {
     gain: 'Eline geçecek',
-    loss: 'Eline geçenden düşecek',
+    loss: 'Netinden düşecek',
     noEffect: 'Eline geçen değişmez',
   },
   amountTypes: { gross: 'Brüt', net: 'Net' },
@@ -50,16 +50,16 @@ export const payroll = {
 };
 
 export const MONTH_LOCATIVES = [
-  "Ocak'ta",
-  "Şubat'ta",
-  "Mart'ta",
-  "Nisan'da",
-  "Mayıs'ta",
-  "Haziran'da",
-  "Temmuz'da",
-  "Ağustos'ta",
-  "Eylül'de",
-  "Ekim'de",
-  "Kasım'da",
-  "Aralık'ta",
+  'Ocak’ta',
+  'Şubat’ta',
+  'Mart’ta',
+  'Nisan’da',
+  'Mayıs’ta',
+  'Haziran’da',
+  'Temmuz’da',
+  'Ağustos’ta',
+  'Eylül’de',
+  'Ekim’de',
+  'Kasım’da',
+  'Aralık’ta',
 ];

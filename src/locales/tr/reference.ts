@@ -52,7 +52,7 @@ export const reference = {
     sgk: 'SGK kesintileri',
     retiredRate: 'Çalışan emekli (SGDP)',
     sgkCeiling: 'Aylık SGK tavanı',
-    sgkSource: '5510 ve 4447 sayılı Kanunlar.',
+    sgkSource: '5510 sayılı Kanun, madde 81 ve 82; 4447 sayılı Kanun, madde 49.',
     meal: 'Günlük yemek istisnası',
     mealTax: 'Vergi için',
     mealSgk: 'SGK için',

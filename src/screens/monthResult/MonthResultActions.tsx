@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -7,6 +8,9 @@ import { useSaveRecords } from '../../hooks/useSaveRecords';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { MonthKey } from '../../payroll/dates';
 import { closeMonth } from '../../records/monthChanges';
+
+/** Below this width, both buttons fit on one row only without the first one's icon. */
+const MIN_WIDTH_FOR_TWO_ICONS = 350;
 
 interface MonthResultActionsProps {
   month: MonthKey;
@@ -19,13 +23,14 @@ export function MonthResultActions({ month, isClosed, isFuture, isPro }: MonthRe
   const navigation = useNavigation();
   const { t, formatMonth } = useTranslator();
   const saveRecords = useSaveRecords();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TWO_ICONS;
   const message = t('monthResult.finished', { month: formatMonth(month) });
   return (
     <ButtonRow>
       {isPro && !isFuture && (
         <Button
           variant="tinted"
-          icon="scan"
+          icon={isNarrow ? undefined : 'scan'}
           label={t('monthResult.checkPayslip')}
           onPress={() => navigation.navigate('PayslipCheck', { month })}
         />
