@@ -20,7 +20,7 @@ test('acceptance 10: after deleting all data, only the correct passphrase restor
   await openBackupScreen(page, translator);
   await fillExportForm(page, translator, 'abcdefgh');
   const filePath = await downloadBackup(page, translator);
-  await expect(page.getByText(t('backup.status.lastBackup'))).toBeVisible();
+  await expect(page.getByText(t('backup.status.hasBackup.title'))).toBeVisible();
   await tap(page, t('common.back'));
   await tap(page, t('settings.deleteAll.title'));
   await confirmDialog(page);

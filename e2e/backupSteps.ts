@@ -1,9 +1,14 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PASSPHRASE } from '../test/backupFiles';
 import { fillField, tap } from './fixtures';
 
-const FIXTURE_PATH = path.join(__dirname, '../test/fixtures/backup/version1.elegecen');
+const FIXTURE_FILE = {
+  name: 'Elegecen-2027-03-15.elegecen',
+  mimeType: 'application/octet-stream',
+  buffer: readFileSync(path.join(__dirname, '../test/fixtures/backup/version1.elegecen')),
+};
 
 export async function openBackupScreen(page, { t }) {
   await tap(page, t('common.tabs.settings'), 'tab');
@@ -23,7 +28,7 @@ export async function downloadBackup(page, { t }) {
   return (await download).path();
 }
 
-export async function chooseBackupFile(page, { t }, file = FIXTURE_PATH) {
+export async function chooseBackupFile(page, { t }, file = FIXTURE_FILE) {
   await tap(page, t('backup.restore.title'));
   const fileChooser = page.waitForEvent('filechooser');
   await tap(page, t('backup.restore.chooseFile'));

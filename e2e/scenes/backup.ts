@@ -55,13 +55,15 @@ export const scenes = [
   createScene('backup-export-done', [
     fillExportForm,
     downloadBackup,
-    waitForText('backup.status.lastBackup'),
+    waitForText('backup.status.hasBackup.title'),
   ]),
   createScene('backup-restore', [tapOn('backup.restore.title')]),
   createScene('backup-restore-foreign-file', [
     (page, translator) => chooseBackupFile(page, translator, FOREIGN_FILE),
     waitForText('backup.errors.notBackup'),
   ]),
+  createScene('backup-restore-passphrase', [chooseBackupFile, waitForText('backup.restore.changeFile')]),
+  createScene('backup-restore-progress', [suspendKeyDerivation, chooseBackupFile, submitPassphrase]),
   createScene('backup-restore-wrong-passphrase', [
     chooseBackupFile,
     (page, translator) => submitPassphrase(page, translator, 'hgfedcba'),

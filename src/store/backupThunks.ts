@@ -1,13 +1,13 @@
 import { assertFileSize, type BackupContainer, decodeContainer, encodeContainer } from '../backup/container';
 import { decryptPayload, encryptPayload } from '../backup/encryption';
 import { type Backup, decodePayload, encodePayload } from '../backup/payload';
-import { type DateKey, getMonthKey, toDateKey } from '../payroll/dates';
+import { type DateKey, toDateKey } from '../payroll/dates';
 import type { KeyDerivationOptions } from '../services/keyDeriver/keyDeriver';
 import { showMonth } from './calendarSlice';
 import type { AppState, AppThunk } from './createStore';
 import { updatePreferences } from './preferencesSlice';
 import { updateRecords } from './recordsSlice';
-import { selectRecords, selectToday } from './selectors';
+import { selectCurrentMonth, selectRecords } from './selectors';
 
 export interface PickedBackup {
   fileName: string;
@@ -81,7 +81,7 @@ export function openBackup(
 export function restoreBackup(backup: Backup): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(updateRecords(() => backup.records));
-    dispatch(showMonth(getMonthKey(selectToday(getState()))));
+    dispatch(showMonth(selectCurrentMonth(getState())));
     await dispatch(saveLastBackupDate(backup));
   };
 }

@@ -3,19 +3,25 @@ import type { backup as turkishBackup } from '../tr/backup';
 export const backup: typeof turkishBackup = {
   title: 'Backup',
   status: {
-    lastBackup: 'Last backup',
-    none: 'No backup yet',
-    message: 'Your records are only on this phone. If you lose or replace it, a backup brings them back.',
-    welcomeTitle: 'Pick up where you left off',
-    welcomeMessage: 'Your backup file and its passphrase bring all your records to this phone.',
+    noProfile: {
+      title: 'Pick up where you left off',
+      message: 'Your backup file and its passphrase bring all your records to this phone.',
+    },
+    noBackup: {
+      title: 'No backup yet',
+      message: 'Your records are only on this phone. If you lose or replace it, a backup brings them back.',
+    },
+    hasBackup: {
+      title: 'Last backup',
+      message: 'Records that you add later are not in it. Make a new one at the end of each month.',
+    },
   },
   facts: {
     title: 'How it works',
     contentTitle: 'All your records in one file',
     content: 'Your salary details, days, extras and deductions, closed months and payslip checks.',
     encryptionTitle: 'Encrypted with your passphrase',
-    encryption:
-      'The file is encrypted on your phone. The passphrase is never stored; if you forget it, the backup cannot be opened.',
+    encryption: 'The passphrase is never stored. If you forget it, the backup cannot be opened.',
     storageTitle: 'Keep it off your phone',
     storage: 'Save the file to Drive or iCloud, or email it to yourself.',
   },
@@ -31,13 +37,12 @@ export const backup: typeof turkishBackup = {
   },
   export: {
     title: 'Create a backup',
-    subtitle: 'Make an encrypted file to keep',
     warningTitle: 'A forgotten passphrase cannot be recovered',
     warning: 'Nobody can open this backup without it, not even us. Write it down somewhere safe.',
     submit: 'Encrypt and share',
     progress: 'Encrypting your backup',
     done: 'Backup created',
-    doneDetail: 'Make sure you saved the file somewhere other than this phone.',
+    doneDetail: 'Keep the file somewhere off this phone.',
     failed: 'Could not create the backup. Check that your phone has free space and try again.',
   },
   restore: {
@@ -49,7 +54,7 @@ export const backup: typeof turkishBackup = {
       'Its name ends in .elegecen. Look in Drive, iCloud or Downloads; if it is in an email, download it first.',
     passphraseHint: 'None of your records change until you confirm.',
     contentsTitle: 'What the backup holds',
-    changeFile: 'Tap to choose another file',
+    changeFile: 'Choose another file',
     submit: 'Open backup',
     progress: 'Opening your backup',
     readFailed: 'Could not read the file. Download it to your phone first, then choose it again.',
@@ -81,7 +86,7 @@ export const backup: typeof turkishBackup = {
     newerFormat: 'This backup was made by a newer version of the app. Update the app and try again.',
     damaged: 'The backup file is incomplete or has been altered. Download it again or choose another backup.',
     unsupportedIterationCount: 'The encryption settings of this backup are not valid. Choose another backup.',
-    wrongPassphrase: 'Wrong passphrase. Check capital and small letters and try again.',
+    wrongPassphrase: 'Wrong passphrase. Check upper and lower case and try again.',
     invalidContent: 'The records in this backup could not be read. Update the app or choose another backup.',
   },
 };

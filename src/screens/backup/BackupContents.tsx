@@ -31,20 +31,22 @@ export function BackupContents({ records }: { records: Records }): ReactNode {
 
   return (
     <ListCard>
-      <View aria-hidden style={styles.row}>
-        {columns.map(({ title }) => (
-          <Text
-            key={title}
-            variant="caption"
-            weight="semibold"
-            color="secondary"
-            maxScale={1}
-            style={styles.cell}
-          >
-            {title}
-          </Text>
-        ))}
-      </View>
+      {columns.length > 1 && (
+        <View aria-hidden style={styles.row}>
+          {columns.map(({ title }) => (
+            <Text
+              key={title}
+              variant="caption"
+              weight="semibold"
+              color="secondary"
+              maxScale={1}
+              style={styles.cell}
+            >
+              {title}
+            </Text>
+          ))}
+        </View>
+      )}
       {RECORD_COUNT_NAMES.map((name) => {
         const label = t(`backup.restore.counts.${name}`);
         const description = columns.map(({ title, counts }) => `${title} ${counts[name]}`).join(', ');

@@ -6,8 +6,6 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,6 +13,7 @@ import { openBackup, pickBackup, type PickedBackup } from '../../store/backupThu
 import { useAppDispatch } from '../../store/hooks';
 import { PassphraseField } from './PassphraseField';
 import { PassphraseFormLayout } from './PassphraseFormLayout';
+import { PickedFileCard } from './PickedFileCard';
 import { useBackupOperation } from './useBackupOperation';
 
 /** Asks for the file, then for its passphrase. It changes no record. */
@@ -83,15 +82,7 @@ export function BackupRestoreScreen({ navigation }: ScreenProps<'BackupRestore'>
         />
       ) : (
         <>
-          <ListCard>
-            <ListRow
-              icon="document-lock"
-              hue="green"
-              title={pickedBackup.fileName}
-              subtitle={t('backup.restore.changeFile')}
-              onPress={chooseFile}
-            />
-          </ListCard>
+          <PickedFileCard fileName={pickedBackup.fileName} onPress={chooseFile} />
           <Card>
             <PassphraseField
               control={control}

@@ -98,6 +98,14 @@ describe('export', () => {
     expect(app.services.exporter.sharedFiles).toEqual([]);
   });
 
+  test('explains that later records are not in the last backup', async () => {
+    await openBackupScreen();
+
+    await submitExport();
+
+    expect(await screen.findByText(/^Records that you add later are not in it/)).toBeOnTheScreen();
+  });
+
   test('reveals the passphrase on request', async () => {
     await openBackupScreen();
     await press(/^Create a backup/);
@@ -105,6 +113,14 @@ describe('export', () => {
     fireEvent.press(screen.getAllByRole('button', { name: 'Show passphrase' })[0]);
 
     expect(screen.getByLabelText('Passphrase')).toHaveProp('secureTextEntry', false);
+  });
+
+  test('uses the keyboard without smart punctuation for the passphrase', async () => {
+    await openBackupScreen();
+
+    await press(/^Create a backup/);
+
+    expect(screen.getByLabelText('Passphrase')).toHaveProp('keyboardType', 'ascii-capable');
   });
 
   test('shows the progress of the key derivation', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -15,27 +16,32 @@ import { BackupStatusCard } from './BackupStatusCard';
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const { t } = useTranslator();
   const hasProfile = useAppSelector(selectHasProfile);
+  const openExport = (): void => navigation.navigate('BackupExport');
+  const openRestore = (): void => navigation.navigate('BackupRestore');
 
   return (
-    <Screen header={<ScreenHeader title={t('backup.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('backup.title')} />}
+      footer={
+        hasProfile ? (
+          <Button icon="share-outline" label={t('backup.export.title')} onPress={openExport} />
+        ) : (
+          <Button icon="download-outline" label={t('backup.restore.title')} onPress={openRestore} />
+        )
+      }
+    >
       <BackupStatusCard />
-      <ListCard>
-        {hasProfile && (
+      {hasProfile && (
+        <ListCard>
           <ListRow
-            icon="share-outline"
-            title={t('backup.export.title')}
-            subtitle={t('backup.export.subtitle')}
-            onPress={() => navigation.navigate('BackupExport')}
+            icon="download-outline"
+            hue="indigo"
+            title={t('backup.restore.title')}
+            subtitle={t('backup.restore.subtitle')}
+            onPress={openRestore}
           />
-        )}
-        <ListRow
-          icon="download-outline"
-          hue="indigo"
-          title={t('backup.restore.title')}
-          subtitle={t('backup.restore.subtitle')}
-          onPress={() => navigation.navigate('BackupRestore')}
-        />
-      </ListCard>
+        </ListCard>
+      )}
       <Section title={t('backup.facts.title')}>
         <ListCard>
           <ListRow

@@ -20,30 +20,25 @@ export function BackupStatusCard(): ReactNode {
   const { t, formatDate } = useTranslator();
   const hasProfile = useAppSelector(selectHasProfile);
   const lastBackupDate = useAppSelector(selectLastBackupDate);
-  const appearanceWithoutBackup = hasProfile ? APPEARANCES.noBackup : APPEARANCES.noProfile;
-  const titleWithoutBackup = t(hasProfile ? 'backup.status.none' : 'backup.status.welcomeTitle');
+  const statusWithoutBackup = hasProfile ? 'noBackup' : 'noProfile';
+  const status = lastBackupDate === null ? statusWithoutBackup : 'hasBackup';
 
   return (
     <Card>
       <View style={styles.row}>
-        <IconDisc
-          size={52}
-          {...(lastBackupDate === null ? appearanceWithoutBackup : APPEARANCES.hasBackup)}
-        />
+        <IconDisc size={52} {...APPEARANCES[status]} />
         <View accessible style={styles.texts}>
           {lastBackupDate !== null && (
             <Text variant="caption" color="secondary">
-              {t('backup.status.lastBackup')}
+              {t('backup.status.hasBackup.title')}
             </Text>
           )}
           <Text variant="title">
-            {lastBackupDate === null ? titleWithoutBackup : formatDate(lastBackupDate)}
+            {lastBackupDate === null ? t(`backup.status.${status}.title`) : formatDate(lastBackupDate)}
           </Text>
         </View>
       </View>
-      <Text color="secondary">
-        {t(hasProfile ? 'backup.status.message' : 'backup.status.welcomeMessage')}
-      </Text>
+      <Text color="secondary">{t(`backup.status.${status}.message`)}</Text>
     </Card>
   );
 }

@@ -23,6 +23,8 @@ export function PassphraseField<Values extends FieldValues>(
   return (
     <FormTextField
       secureTextEntry={!isVisible}
+      // The default iOS keyboard types ’ for ' in visible text only, which would change the passphrase.
+      keyboardType="ascii-capable"
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
