@@ -20,12 +20,13 @@ export const pro: typeof turkishPro = {
   waiting: 'Waiting for the store…',
   restore: 'Restore purchases',
   renewalTerms:
-    'Subscriptions renew automatically unless you cancel in your store account at least 24 hours before the period ends. Your records and payslips stay on your phone.',
+    'Subscriptions renew automatically unless you cancel in your store account at least 24 hours before the period ends. You can use the app without Pro.',
   unavailable: {
     title: 'The store is unreachable',
-    message: 'Check your connection, and that you are signed in to your store account.',
+    message: 'Check your connection and your store account.',
   },
   pending: {
+    caption: 'Awaiting approval',
     title: 'Your payment is awaiting approval',
     message: 'Pro unlocks by itself once the store approves it. There is no need to buy again.',
   },
@@ -52,7 +53,7 @@ export const pro: typeof turkishPro = {
   nothingToRestore: 'No active purchase was found for this store account.',
   failures: {
     unreachable: 'Could not reach the store. Check your connection and try again.',
-    refused: 'The store refused the request. Check your store account and payment method.',
+    refused: 'The store refused the request. Check your account and card.',
   },
   advertisement: 'Advertisement',
 };

@@ -18,12 +18,13 @@ export const pro = {
   waiting: 'Mağaza bekleniyor…',
   restore: 'Satın alımları geri yükle',
   renewalTerms:
-    'Abonelikler, dönem bitmeden en az 24 saat önce mağaza hesabından iptal etmezsen otomatik yenilenir. Kayıtların ve bordron telefonunda kalır.',
+    'Abonelikler, dönem bitmeden en az 24 saat önce mağaza hesabından iptal etmezsen otomatik yenilenir. Uygulamayı Pro olmadan da kullanabilirsin.',
   unavailable: {
     title: 'Mağazaya ulaşılamıyor',
-    message: 'İnternet bağlantını ve mağaza hesabında oturumunun açık olduğunu kontrol et.',
+    message: 'İnternet bağlantını ve mağaza hesabını kontrol et.',
   },
   pending: {
+    caption: 'Onay bekliyor',
     title: 'Ödemen onay bekliyor',
     message: 'Mağaza onaylayınca Pro kendiliğinden açılır. Yeniden satın almana gerek yok.',
   },
@@ -50,7 +51,7 @@ export const pro = {
   nothingToRestore: 'Bu mağaza hesabında etkin bir satın alım bulunamadı.',
   failures: {
     unreachable: 'Mağazaya ulaşılamadı. Bağlantını kontrol edip yeniden dene.',
-    refused: 'Mağaza işlemi reddetti. Mağaza hesabını ve ödeme yöntemini kontrol et.',
+    refused: 'Mağaza işlemi reddetti. Hesabını ve kartını kontrol et.',
   },
   advertisement: 'Reklam',
 };

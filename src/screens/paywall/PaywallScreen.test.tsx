@@ -103,6 +103,14 @@ describe('purchase outcomes', () => {
     expectPurchaseAvailable();
   });
 
+  test('a pending purchase marks its plan', async () => {
+    await renderPaywall({ outcome: 'pending' });
+
+    await press(BUY_YEARLY);
+
+    expect(within(screen.getByTestId('plan-yearly')).getByText('Awaiting approval')).toBeOnTheScreen();
+  });
+
   test('a pending purchase unlocks Pro when it is approved', async () => {
     const { billing } = await renderPaywall({ outcome: 'pending' });
     await press(BUY_YEARLY);

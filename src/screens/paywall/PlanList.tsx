@@ -3,12 +3,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { useTranslator } from '../../hooks/useTranslator';
 import { type Plan, PLANS, PRODUCT_IDS } from '../../services/billing';
 import { createStyles, useTheme } from '../../theme/theme';
-import { MIN_TARGET_SIZE, RADII } from '../../theme/tokens';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { PlanCard } from './PlanCard';
 import { useProducts } from './useProducts';
 import { usePurchase } from './usePurchase';
@@ -25,17 +25,25 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
 
   if (products?.length === 0) {
     return (
-      <Card style={styles.unavailable}>
-        <EmptyState
-          icon="cloud-offline"
-          hue="orange"
-          title={t('pro.unavailable.title')}
-          message={t('pro.unavailable.message')}
-        >
-          <Button label={t('common.retry')} variant="tinted" onPress={reloadProducts} />
-        </EmptyState>
+      <Card>
+        <View style={styles.unavailableTexts}>
+          <Text role="heading" variant="headline" align="center">
+            {t('pro.unavailable.title')}
+          </Text>
+          <Text variant="caption" color="secondary" align="center">
+            {t('pro.unavailable.message')}
+          </Text>
+        </View>
+        <Button icon="refresh" label={t('common.retry')} isCompact onPress={reloadProducts} />
       </Card>
     );
+  }
+
+  function getStatusCaption(plan: Plan): string | undefined {
+    if (plan === awaitedPlan) {
+      return t('pro.waiting');
+    }
+    return plan === pendingPlan ? t('pro.pending.caption') : undefined;
   }
 
   function renderPlan(plan: Plan): ReactNode {
@@ -57,11 +65,7 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
     const isAwaited = plan === awaitedPlan;
     return (
       <Fragment key={plan}>
-        <PlanCard
-          plan={plan}
-          isHighlighted={isHighlighted}
-          caption={isAwaited ? t('pro.waiting') : undefined}
-        >
+        <PlanCard plan={plan} isHighlighted={isHighlighted} caption={getStatusCaption(plan)}>
           <Button
             label={price}
             accessibilityLabel={t('pro.buy', { plan: t(`pro.plans.${plan}.name`), price })}
@@ -73,9 +77,7 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
             style={styles.buyButton}
           />
         </PlanCard>
-        {isAwaited && (
-          <Button label={t('common.cancel')} variant="tinted" hue="gray" isCompact onPress={cancelWait} />
-        )}
+        {isAwaited && <Button label={t('common.cancel')} variant="plain" isCompact onPress={cancelWait} />}
       </Fragment>
     );
   }
@@ -91,7 +93,7 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  unavailable: { padding: 0 },
+  unavailableTexts: { gap: SPACING.xs },
   buyButton: { minWidth: BUY_BUTTON_WIDTH },
   pricePlaceholder: {
     minWidth: BUY_BUTTON_WIDTH,
