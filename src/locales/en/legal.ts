@@ -9,7 +9,7 @@ export const legal: typeof turkishLegal = {
     },
     figures: {
       heading: 'Figures are for reference only',
-      body: 'Tax brackets, the minimum wage, ceilings and holidays are gathered from official sources and updated with each release. They are not an official publication, and the law may have changed since.',
+      body: 'Tax brackets, the minimum wage, ceilings and holidays are gathered from official sources and updated with each release. They are not an official publication, and the law may have changed since. You can verify them at gib.gov.tr, sgk.gov.tr and csgb.gov.tr.',
     },
     advice: {
       heading: 'Not legal or financial advice',
@@ -20,7 +20,7 @@ export const legal: typeof turkishLegal = {
     title: 'Privacy',
     records: {
       heading: 'Your records stay on your phone',
-      body: 'There is no account and no server. Your salary and daily records are stored only on this phone and are left out of iCloud and Google backups. We cannot see them.',
+      body: 'There is no account and no server. Your salary and daily records are stored only on this phone and are left out of its cloud backup. We cannot see them.',
     },
     payslips: {
       heading: 'Payslips are read on your phone',
@@ -36,7 +36,11 @@ export const legal: typeof turkishLegal = {
     },
     control: {
       heading: 'You are in control',
-      body: 'Backups and reports go only where you share them. A backup is encrypted with your passphrase, which nobody can recover. “Delete all data” in Settings erases your records from this phone.',
+      body: 'Backups and reports go only where you share them. A backup is encrypted with your passphrase, which nobody can recover. Your records are kept until you choose “Delete all data” in Settings or uninstall the app.',
+    },
+    contact: {
+      heading: 'Contact us',
+      body: 'For privacy questions, write to the support address on Elegeçen’s store page.',
     },
   },
   terms: {
@@ -59,7 +63,7 @@ export const legal: typeof turkishLegal = {
     },
     lapse: {
       heading: 'Offline use and the end of Pro',
-      body: 'Pro works for 7 days without a connection, then needs one to be confirmed again. When Pro ends, none of your records are deleted.',
+      body: 'Pro works for 7 days without a connection, then needs one to be confirmed again. When Pro ends, none of your records are deleted, but creating or restoring a backup needs Pro.',
     },
   },
 };

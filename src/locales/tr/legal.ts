@@ -7,7 +7,7 @@ export const legal = {
     },
     figures: {
       heading: 'Rakamlar yalnızca bilgi içindir',
-      body: 'Vergi dilimleri, asgari ücret, tavanlar ve tatiller resmî kaynaklardan derlenir ve yeni sürümlerle güncellenir. Resmî yayın yerine geçmez; mevzuat sonradan değişmiş olabilir.',
+      body: 'Vergi dilimleri, asgari ücret, tavanlar ve tatiller resmî kaynaklardan derlenir ve yeni sürümlerle güncellenir. Resmî yayın yerine geçmez; mevzuat sonradan değişmiş olabilir. Güncel rakamları gib.gov.tr, sgk.gov.tr ve csgb.gov.tr adreslerinden doğrulayabilirsin.',
     },
     advice: {
       heading: 'Hukuki ya da mali tavsiye değildir',
@@ -18,7 +18,7 @@ export const legal = {
     title: 'Gizlilik',
     records: {
       heading: 'Kayıtların telefonunda kalır',
-      body: 'Hesap da sunucu da yok. Maaşın ve günlük kayıtların yalnızca bu telefonda saklanır, iCloud ve Google yedeklerine girmez. Biz bunları göremeyiz.',
+      body: 'Hesap da sunucu da yok. Maaşın ve günlük kayıtların yalnızca bu telefonda saklanır, telefonun bulut yedeğine girmez. Biz bunları göremeyiz.',
     },
     payslips: {
       heading: 'Bordron telefonunda okunur',
@@ -34,7 +34,11 @@ export const legal = {
     },
     control: {
       heading: 'Kontrol sende',
-      body: 'Yedekler ve özetler yalnızca senin paylaştığın yere gider. Yedek, parolanla şifrelenir ve bu parolayı kimse kurtaramaz. Ayarlar’daki “Tüm verileri sil” kayıtlarını bu telefondan siler.',
+      body: 'Yedekler ve özetler yalnızca senin paylaştığın yere gider. Yedek, parolanla şifrelenir ve bu parolayı kimse kurtaramaz. Kayıtların, Ayarlar’da “Tüm verileri sil”i seçene ya da uygulamayı kaldırana kadar saklanır.',
+    },
+    contact: {
+      heading: 'Bize ulaş',
+      body: 'Gizlilikle ilgili soruların için Elegeçen’in mağaza sayfasındaki destek adresine yazabilirsin.',
     },
   },
   terms: {
@@ -57,7 +61,7 @@ export const legal = {
     },
     lapse: {
       heading: 'İnternetsiz kullanım ve Pro’nun bitmesi',
-      body: 'Pro internetsiz 7 gün çalışır; sonra yeniden doğrulanması için bağlantı gerekir. Pro bittiğinde hiçbir kaydın silinmez.',
+      body: 'Pro internetsiz 7 gün çalışır; sonra yeniden doğrulanması için bağlantı gerekir. Pro bittiğinde hiçbir kaydın silinmez; ancak yedek almak ve geri yüklemek için Pro gerekir.',
     },
   },
 };

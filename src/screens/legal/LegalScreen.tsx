@@ -20,6 +20,7 @@ const SECTIONS = {
     { key: 'privacy.metrics', icon: 'pulse', hue: 'orange' },
     { key: 'privacy.purchases', icon: 'card', hue: 'indigo' },
     { key: 'privacy.control', icon: 'lock-closed', hue: 'teal' },
+    { key: 'privacy.contact', icon: 'mail', hue: 'gray' },
   ],
   terms: [
     { key: 'terms.licence', icon: 'document-text', hue: 'blue' },
