@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { type ReactNode, use } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
@@ -20,18 +20,40 @@ const TABS: Record<keyof TabParamList, { labelKey: TranslationKey; icon: IconNam
   Settings: { labelKey: 'common.tabs.settings', icon: 'settings-outline', activeIcon: 'settings' },
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+  name: keyof TabParamList;
+  isActive: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({ name, isActive, navigation }: TabButtonProps): ReactNode {
   const { t } = useTranslator();
-  const { isDark } = useTheme();
   const styles = useStyles();
   const playHaptic = useHaptics();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const { labelKey, icon, activeIcon } = TABS[name];
+  const color = isActive ? 'indigo' : 'secondary';
 
-  function openTab(name: string): void {
+  function openTab(): void {
     playHaptic('selection');
     navigation.navigate(name);
   }
 
+  return (
+    <Touchable role="tab" aria-selected={isActive} onPress={openTab} style={styles.tab}>
+      <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
+        <Icon name={isActive ? activeIcon : icon} size={22} color={color} />
+      </View>
+      <Text variant="micro" color={color} maxScale={1.25} numberOfLines={1}>
+        {t(labelKey)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <BlurView
       tint={isDark ? 'dark' : 'light'}
@@ -39,27 +61,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
-        {state.routes.map((route, index) => {
-          const { labelKey, icon, activeIcon } = TABS[route.name as keyof TabParamList];
-          const isActive = index === state.index;
-          const color = isActive ? 'indigo' : 'secondary';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => openTab(route.name)}
-              style={styles.tab}
-            >
-              <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
-                <Icon name={isActive ? activeIcon : icon} size={22} color={color} />
-              </View>
-              <Text variant="micro" color={color} maxScale={1.25} numberOfLines={1}>
-                {t(labelKey)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </BlurView>
   );
