@@ -21,7 +21,7 @@ export function HeroCard({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   card: {
     paddingHorizontal: 18,
-    paddingVertical: 14,
+    paddingVertical: SPACING.md,
     gap: SPACING.xs,
     borderRadius: RADII.hero,
     backgroundColor: colors.primary,

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { DayStatusPicker } from '../../components/DayStatusPicker';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Sheet, type SheetTitles } from '../../components/Sheet';
-import { TextInput } from '../../components/TextInput';
 import { createDecimalField, createOptionalField } from '../../forms/fields';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,12 +13,12 @@ import { getDefaultOvertimeType } from '../../payroll/attendance';
 import type { DateKey } from '../../payroll/dates';
 import { DAY_STATUSES, type DayEntry } from '../../payroll/types';
 import { deleteDay, saveDay } from '../../records/dayChanges';
-import { LIMITS, MAX_NOTE_LENGTH } from '../../records/fieldSchemas';
+import { LIMITS } from '../../records/fieldSchemas';
 import { useAppStore } from '../../store/hooks';
 import { selectLedger } from '../../store/selectors';
-import { SPACING } from '../../theme/tokens';
 import { type DayDraft, toDayEntry } from './dayDraft';
 import { DayEffectRow } from './DayEffectRow';
+import { DayFormFooter } from './DayFormFooter';
 import { OvertimeCard } from './OvertimeCard';
 import { useSaveAndCloseSheet } from './useSaveAndCloseSheet';
 
@@ -107,28 +103,13 @@ export function DayForm({ date, titles, savedEntry, initialDraft }: DayFormProps
         />
       )}
       {hoursError === undefined && <DayEffectRow ledger={ledger} entry={entry} />}
-      <Card style={styles.note}>
-        <Icon name="create-outline" />
-        <TextInput
-          aria-label={t('dayEntry.note')}
-          variant="body"
-          placeholder={t('dayEntry.notePlaceholder')}
-          value={draft.note}
-          onChangeText={(note) => updateDraft({ note })}
-          maxLength={MAX_NOTE_LENGTH}
-          returnKeyType="done"
-        />
-      </Card>
       {saveError !== undefined && <Notice hue="red" message={saveError} />}
-      <Button
-        label={t('common.save')}
-        isDisabled={hoursError !== undefined}
-        onPress={() => saveAndClose(saveDay(entry), { onError: setSaveError })}
+      <DayFormFooter
+        note={draft.note}
+        onChangeNote={(note) => updateDraft({ note })}
+        canSave={hoursError === undefined}
+        onSave={() => saveAndClose(saveDay(entry), { onError: setSaveError })}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 2 },
-});

@@ -18,7 +18,7 @@ export function ItemsSummary({ month }: { month: MonthKey }): ReactNode {
     .map((total) => formatMoney(total, { showPlus: true }));
   const emptyText = t(ledger.getMonth(month).state === 'closed' ? 'month.noItemsClosed' : 'month.noItems');
   return (
-    <ListCard style={{ paddingVertical: 2 }}>
+    <ListCard style={{ paddingVertical: 0 }}>
       <ListRow
         icon="wallet"
         title={t('month.items')}

@@ -60,6 +60,6 @@ export function MonthCalendar({ month, today }: { month: MonthKey; today: DateKe
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: 7, paddingTop: 10, paddingBottom: 6 },
+  card: { gap: 0, paddingHorizontal: 7, paddingTop: 8, paddingBottom: 4 },
   hidden: { display: 'none' },
 });

@@ -7,7 +7,7 @@ import type { Ledger } from '../../payroll/ledger';
 import { DayCell, type DayCellSettings } from './DayCell';
 import { createDayMark } from './dayMarks';
 
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1.5 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 interface DayContextValue {

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { MonthKey } from '../../payroll/dates';
+import { SPACING } from '../../theme/tokens';
 
 const SWIPE_DISTANCE = 48;
 const SLIDE_DISTANCE = 32;
@@ -65,5 +66,5 @@ export function MonthPager({ month, onStep, children }: MonthPagerProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10 },
+  content: { gap: SPACING.sm },
 });

@@ -103,8 +103,8 @@ export function MonthScreen(): ReactNode {
             <ItemsSummary month={month} />
           </>
         )}
+        <AdSlot />
       </MonthPager>
-      <AdSlot />
     </Screen>
   );
 }
