@@ -19,7 +19,9 @@ export async function installPaintProbe(page) {
           20_000,
         );
         const isShown = (element) =>
-          element.textContent.includes(text) && element.closest('[aria-hidden=true]') === null;
+          element.textContent.includes(text) &&
+          element.closest('[aria-hidden=true]') === null &&
+          element.checkVisibility();
         const observer = new MutationObserver(() => {
           if ([...document.querySelectorAll(selector)].some(isShown)) {
             observer.disconnect();
@@ -37,9 +39,23 @@ export async function installPaintProbe(page) {
   });
 }
 
+/** Waits until animations and background rendering have ended, as they do while a user reads the screen. */
+export function waitUntilSettled(page) {
+  return page.evaluate(async () => {
+    let hasChanged = true;
+    const observer = new MutationObserver(() => (hasChanged = true));
+    observer.observe(document, { subtree: true, childList: true, attributes: true });
+    while (hasChanged) {
+      hasChanged = false;
+      await new Promise((resolve) => setTimeout(resolve, 400));
+      await new Promise(requestIdleCallback);
+    }
+    observer.disconnect();
+  });
+}
+
 /** Returns the milliseconds from a click on `control` to the painted frame in which `selector` shows `text`. */
-export async function measureTap(control, selector, text) {
-  await control.page().waitForTimeout(200);
+export function measureImmediateTap(control, selector, text) {
   return control.evaluate(
     async (element, expected) => {
       const paintTime = window.waitForPaint(expected.selector, expected.text);
@@ -49,6 +65,12 @@ export async function measureTap(control, selector, text) {
     },
     { selector, text },
   );
+}
+
+/** `measureImmediateTap` on a settled screen. */
+export async function measureTap(control, selector, text) {
+  await waitUntilSettled(control.page());
+  return measureImmediateTap(control, selector, text);
 }
 
 export async function measureMedian(runCount, measureRun) {
