@@ -4,7 +4,8 @@ import { Ledger } from '../payroll/ledger';
 import { toKurus } from '../payroll/money';
 import { applyChange } from './applyChange';
 import { reopenMonth } from './monthChanges';
-import { adoptSetting, restoreSettings } from './payslipChanges';
+import { adoptSetting, revertSetting } from './payslipChanges';
+import { saveCumulativeBase, saveSalaryChange, updateProfile } from './profileChanges';
 
 const RECORDS = closeMonths(
   createRecords({ days: [createOvertimeDay('2027-02-10', 10)] }),
@@ -35,6 +36,37 @@ describe.each(SETTINGS)('adopting a $kind setting for a closed month', (setting)
   });
 
   test('can be undone', () => {
-    expect(applyTestChange(records, restoreSettings('2027-02', RECORDS)).records).toEqual(RECORDS);
+    expect(applyTestChange(records, revertSetting('2027-02', setting, RECORDS)).records).toEqual(RECORDS);
   });
+
+  test.each([
+    ['profile edit', updateProfile({ otMultRest: 3 })],
+    [
+      'raise',
+      saveSalaryChange({ effectiveMonth: '2027-07', salaryType: 'gross', monthlyAmount: toKurus(80_000) }),
+    ],
+    ['cumulative base', saveCumulativeBase('2027-05', toKurus(300_000))],
+  ])('keeps a later %s when it is undone', (_description, edit) => {
+    const editedRecords = applyTestChange(records, edit).records;
+
+    const revertedRecords = applyTestChange(
+      editedRecords,
+      revertSetting('2027-02', setting, RECORDS),
+    ).records;
+
+    expect(revertedRecords).toEqual(applyTestChange(RECORDS, edit).records);
+  });
+});
+
+test.each([
+  [
+    SETTINGS[1],
+    saveSalaryChange({ effectiveMonth: '2027-02', salaryType: 'gross', monthlyAmount: toKurus(80_000) }),
+  ],
+  [SETTINGS[2], saveCumulativeBase('2027-01', toKurus(70_000))],
+])('restores the row that an adopted $kind setting replaced', (setting, saveRow) => {
+  const previous = applyTestChange(RECORDS, saveRow).records;
+  const { records } = applyTestChange(previous, adoptSetting('2027-02', setting));
+
+  expect(applyTestChange(records, revertSetting('2027-02', setting, previous)).records).toEqual(previous);
 });

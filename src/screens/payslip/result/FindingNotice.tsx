@@ -11,7 +11,7 @@ import { describeCause, listDistinctAlternatives } from '../../../locales/descri
 import type { MonthKey } from '../../../payroll/dates';
 import type { Explanation, Finding } from '../../../payslip/causes/findCauses';
 import { findAdoptableSetting } from '../../../payslip/setting';
-import { adoptSetting, restoreSettings } from '../../../records/payslipChanges';
+import { adoptSetting, revertSetting } from '../../../records/payslipChanges';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRecords } from '../../../store/selectors';
 import { createStyles } from '../../../theme/theme';
@@ -36,7 +36,7 @@ function useAdoption(explanation: Explanation, month: MonthKey): Adoption | unde
         onPress: () =>
           saveRecords(adoptSetting(month, setting), {
             message: t('payslip.result.adopted'),
-            undoChange: restoreSettings(month, records),
+            undoChange: revertSetting(month, setting, records),
           }),
       },
     }
