@@ -55,6 +55,24 @@ describe('pages', () => {
   });
 });
 
+describe('repeated amounts', () => {
+  test.each([
+    ['otherDeductions', 'Avans      2.500,00\nAvans      2.500,00'],
+    [
+      'overtimeTotal',
+      'Normal Ücret    60.000,00\nFM %50           2.500,00\nFM %100          2.500,00\nToplam Kazanç   65.000,00',
+    ],
+  ])('add up in %s when they are listed together', (key, text) => {
+    expect(readCertainLines(createTextPage(text))[key]).toBe(5000);
+  });
+
+  test('count once when a summary repeats an item', () => {
+    const page = createTextPage('Avans         2.500,00\nNet Ödenen   47.716,27\nAvans         2.500,00');
+
+    expect(readCertainLines(page).otherDeductions).toBe(2500);
+  });
+});
+
 describe('unmatched lines', () => {
   test('lists an unknown label with its amount', () => {
     const [payslip] = parseTexts(`${SAMPLE_PAYSLIP}\n  Kreş Katkısı:          1.250,00`);

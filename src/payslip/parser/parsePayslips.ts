@@ -18,7 +18,7 @@ function applyMappings(entries: Entry[], labelMappings: LabelMapping[]): Entry[]
   const lineKeys = new Map(labelMappings.map(({ normalizedLabel, lineKey }) => [normalizedLabel, lineKey]));
   return entries.map((entry) => {
     const lineKey = lineKeys.get(normalizeLabel(entry.label));
-    return lineKey
+    return lineKey && entry.concept !== 'overtimeHoursOrPay'
       ? { ...entry, concept: PART_CONCEPTS[lineKey] ?? lineKey, isTentative: false, isMapped: true }
       : entry;
   });

@@ -12,6 +12,9 @@ import { listPersonWords } from './personalData';
 /** A payslip has one value for each of these. */
 const UNIQUE_CONCEPTS: Concept[] = ['net', 'plainNet', 'grossTotal', 'sgkBase', 'sgkWorker', 'taxBase'];
 
+/** A payslip may list several amounts for each of these. */
+const ITEM_CONCEPTS: Concept[] = ['basePart', 'overtimePart', 'extraEarning', 'deductionItem'];
+
 const COLUMN_MARGIN_SHARE = 0.03;
 
 /** The text of one payslip, or of the part of it that is on one page. */
@@ -34,10 +37,10 @@ function isUnique(entry: Entry): boolean {
 function areDifferentPayslips(first: Entry[], second: Entry[]): boolean {
   const firstUnique = first.filter(isUnique);
   const differing = second.filter(isUnique).filter((entry) => {
-    const namesakes = firstUnique.filter(
+    const sameLabelEntries = firstUnique.filter(
       ({ concept, label }) => concept === entry.concept && label === entry.label,
     );
-    return namesakes.length > 0 && namesakes.every(({ amount }) => amount !== entry.amount);
+    return sameLabelEntries.length > 0 && sameLabelEntries.every(({ amount }) => amount !== entry.amount);
   });
   return new Set(differing.map(({ concept }) => concept)).size >= 2;
 }
@@ -49,12 +52,12 @@ function findRecordStarts(entries: Entry[]): Entry[] {
     const key = getEntryKey(entry);
     entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
   }
-  const repeats = [...entriesByKey.values()].filter((namesakes) => namesakes.length > 1);
-  const uniqueRepeats = repeats.filter((namesakes) => namesakes.every(isUnique));
-  const recordCount = Math.min(...uniqueRepeats.map((namesakes) => namesakes.length));
+  const repeats = [...entriesByKey.values()].filter((sameLabelEntries) => sameLabelEntries.length > 1);
+  const uniqueRepeats = repeats.filter((sameLabelEntries) => sameLabelEntries.every(isUnique));
+  const recordCount = Math.min(...uniqueRepeats.map((sameLabelEntries) => sameLabelEntries.length));
   return uniqueRepeats.length < 2
     ? []
-    : (repeats.find((namesakes) => namesakes.length === recordCount) ?? []);
+    : (repeats.find((sameLabelEntries) => sameLabelEntries.length === recordCount) ?? []);
 }
 
 /** Splits a register, or a sheet with several payslips above or beside each other. */
@@ -93,9 +96,27 @@ function readPage(page: TextPage, pageIndex: number): PayslipText[] {
   });
 }
 
-/** Drops the entries that repeat a label and its amount, as a copy or a summary does. */
+/** Returns the unbroken list of entries with the concept of `entry` that is printed directly above it. */
+function listItemsAbove(entry: Entry, earlierEntries: Entry[]): Entry[] {
+  const column = earlierEntries.filter(({ x }) => Math.abs(x - entry.x) < entry.textHeight).reverse();
+  const endIndex = column.findIndex(({ concept, y }) => concept !== entry.concept || y >= entry.y);
+  return endIndex === -1 ? column : column.slice(0, endIndex);
+}
+
+/**
+ * Drops the entries that repeat a label and its amount, as a copy or a summary does. Equal items of one list,
+ * such as two advances, are kept.
+ */
 function removeRepeats(entries: Entry[]): Entry[] {
-  return [...new Map(entries.map((entry) => [`${getEntryKey(entry)} ${entry.amount}`, entry])).values()];
+  const keys = new Map(entries.map((entry) => [entry, `${getEntryKey(entry)} ${entry.amount}`]));
+  const keyedEntries = entries.map((entry, index): [string, Entry] => {
+    const itemsAbove = ITEM_CONCEPTS.includes(entry.concept)
+      ? listItemsAbove(entry, entries.slice(0, index))
+      : [];
+    const repeatIndex = itemsAbove.filter((item) => keys.get(item) === keys.get(entry)).length;
+    return [`${keys.get(entry)} ${repeatIndex}`, entry];
+  });
+  return [...new Map(keyedEntries).values()];
 }
 
 /** Returns the text of each distinct payslip. A continuation page and a duplicate copy join their payslip. */

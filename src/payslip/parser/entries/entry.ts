@@ -9,6 +9,7 @@ export interface Entry extends Classification {
   /** The left edge of the label, and the level of the amount, on the straightened page. */
   x: number;
   y: number;
+  textHeight: number;
   isOcr: boolean;
   /** True when the user's remembered mapping gave the concept. */
   isMapped?: boolean;

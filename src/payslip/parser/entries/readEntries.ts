@@ -13,7 +13,8 @@ import { splitIntoRuns, type Run } from './runs';
 /** Days, hours and rates are often printed with two decimals, like amounts. */
 const MAX_QUANTITY = toKurus(400);
 const QUANTITY_STEP = toKurus(0.25);
-const TIMED_CONCEPTS: Concept[] = ['basePay', 'basePart', 'overtimeTotal', 'overtimePart', 'absenceCut'];
+const OVERTIME_CONCEPTS: Concept[] = ['overtimeTotal', 'overtimePart'];
+const TIMED_CONCEPTS: Concept[] = ['basePay', 'basePart', 'absenceCut', ...OVERTIME_CONCEPTS];
 
 type PageEntry = Omit<Entry, 'isOcr'>;
 
@@ -21,12 +22,17 @@ function resemblesQuantity(amount: number): boolean {
   return amount > 0 && amount <= MAX_QUANTITY && amount % QUANTITY_STEP === 0;
 }
 
-function createEntry(
-  { amount, left, y }: Pick<AmountCell, 'amount' | 'left' | 'y'>,
-  label?: TextCell,
-): PageEntry {
+function createEntry({ amount, left, y, height }: Omit<AmountCell, 'kind'>, label?: TextCell): PageEntry {
   const { concept, isTentative } = classifyTags(label?.tags ?? new Set());
-  return { amount, x: label?.left ?? left, y, label: label?.text ?? '', concept, isTentative };
+  return {
+    amount,
+    x: label?.left ?? left,
+    y,
+    textHeight: height,
+    label: label?.text ?? '',
+    concept,
+    isTentative,
+  };
 }
 
 /** Returns the run's amounts with their column headers, without the days, hours, rates and unit prices. */
@@ -92,6 +98,14 @@ function readRun(run: Run, label: TextCell, rows: Cell[][], runRows: Run[][]): P
   });
 }
 
+/** Drops a count of days or hours, except that the pay for one hour of overtime can be as small as a count. */
+function filterQuantity(entry: PageEntry): PageEntry[] {
+  if (!TIMED_CONCEPTS.includes(entry.concept) || !resemblesQuantity(entry.amount)) {
+    return [entry];
+  }
+  return OVERTIME_CONCEPTS.includes(entry.concept) ? [{ ...entry, concept: 'overtimeHoursOrPay' }] : [];
+}
+
 /** Returns every amount of a page with its label, from top to bottom. */
 export function readEntries(rows: Cell[][], isOcr: boolean): Entry[] {
   const columnLabels = findColumnLabels(rows);
@@ -111,7 +125,5 @@ export function readEntries(rows: Cell[][], isOcr: boolean): Entry[] {
     }
     return readRun(run, label, rows, runRows);
   });
-  return entries
-    .filter(({ concept, amount }) => !(TIMED_CONCEPTS.includes(concept) && resemblesQuantity(amount)))
-    .map((entry) => ({ ...entry, isOcr }));
+  return entries.flatMap(filterQuantity).map((entry) => ({ ...entry, isOcr }));
 }

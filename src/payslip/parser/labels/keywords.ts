@@ -35,7 +35,7 @@ export const KEYWORDS = {
   net: 'net, n öden*',
   paid: 'ödenen*, ödenecek*, n öden*, ele geçe*, eline geç*, net istihkak*, net ödeme*, bankaya*, yatan, yatırıl*, yatacak*, net pay*, take home, paid',
   earning: 'kazanç*, kaz, ödeme*, hakediş*, istihkak*, tahakkuk*, ekgelir*, earning*, payments',
-  deduction: 'kesinti*, gider*, kes, kesint*, deduction*',
+  deduction: 'kesinti*, gider*, kes, kesint*, mahsub*, deduction*',
   legal: 'yasal*, kanuni*, statutory, legal',
   other: 'özel, öz, diğer*, diğ, çeşitli*, sair, muhtelif*, ek, ekgelir*, yan, sosyal, other*',
 
@@ -44,15 +44,16 @@ export const KEYWORDS = {
   normal:
     'normal*, nor, norm, nrm, temel, asıl, kök, çıplak, esas ücret*, esas maaş*, baz, fiili, çalışılan*, base salary, base pay, basic, regular',
   paidLeave:
-    'hafta tat*, hafta sonu*, h tatil*, h sonu, ht, genel tat*, g tatil*, resmi tat*, r tatil*, rt, tatil*, bayram*, ubgt, pazar, ücretli izin*, ücretli rapor*, yıllık izin*, yıllık ücretli izin*, senelik izin*, izin*, mazeret*, annual leave',
+    'hafta tat*, hafta sonu*, h tatil*, h sonu, ht, genel tat*, g tatil*, resmi tat*, r tatil*, rt, tatil*, bayram*, ubgt, pazar, ücretli izin*, ücretli rapor*, rapor ücret*, yıllık izin*, yıllık izni*, yıllık ücr izin*, yıllık ücretli izin*, senelik izin*, izin*, izni*, mazeret*, annual leave',
   work: 'çalışma*, çal, çalış',
   shift: 'mesai*, mes',
   overtime: 'fazla*, zamlı, bayram rt, faz, fzl, fm, f mes*, f çalışma*, overtime',
   extra:
-    'ikramiye*, yemek*, yol, ulaşım*, yardım*, yard, harçlı*, yakacak*, çocuk*, aile*, tazminat*, zam, zammı, bonus*, komisyon*, ödül*, ödeneği, erzak*, giyim*, ayni, huzur*, performans*, meal, transport*',
+    'ikramiye*, yemek*, yol, ulaşım*, yardım*, yard, harçlı*, yakacak*, çocuk*, aile*, tazminat*, zam, zammı, bonus*, komisyon*, ödül*, ödeneği, erzak*, giyim*, ayni, huzur*, performans*, bayram para*, izin para*, kullanılmayan*, telefon yard*, meal, transport*',
   premium: 'prim, primi, primler*, prm, premium*',
   deductionItem:
-    'avans*, icra*, bes, oks, bireysel em*, oto kat*, otomatik kat*, sendika*, aidat*, nafaka*, haciz*, borç*, ceza*, taksit*, sağlık sig*, hayat sig*, özel sig*, advance*, pension*',
+    'avans*, icra*, bes, oks, bireysel em*, oto kat*, otomatik kat*, sendika*, aidat*, nafaka*, haciz*, borç*, önceki ay borc*, geçen ay borc*, telefon kes*, ceza*, taksit*, sağlık sig*, hayat sig*, özel sig*, advance*, pension*',
+  outstanding: 'bakiye*, balance',
   absence: 'eksik*, devamsız*, ücretsiz*, rapor*, istirahat*, gelmedi*, unpaid*, absence*',
   rounding: 'yuvarlama*, küsurat*, rounding',
   monthly: 'aylık, monthly',

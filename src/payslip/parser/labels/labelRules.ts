@@ -29,6 +29,7 @@ export type Concept =
   | 'plainBase'
   | 'plainShare'
   | 'plainTotal'
+  | 'overtimeHoursOrPay'
   | 'ignored'
   | 'unknown';
 
@@ -110,6 +111,7 @@ export const LABEL_RULES: LabelRule[] = [
   { concept: 'plainIncomeTax', all: ['tax'], none: ['wage', 'earning'] },
 
   // Contributions and deductions
+  { concept: 'ignored', all: ['deductionItem', 'outstanding'] },
   { concept: 'deductionItem', all: ['deductionItem'], none: ['net', 'after'] },
   { concept: 'ignored', all: [CONTRIBUTION, 'quantity'], none: ['premium', 'worker'] },
   { concept: 'unemployment', all: ['unemployment'] },

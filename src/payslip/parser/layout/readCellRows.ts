@@ -72,8 +72,8 @@ function groupIntoLabels(column: Line[], textHeight: number): Line[][] {
     const hasNumber = label.some((other) => other.hasNumber);
     const isContinuation =
       hasNumber && distance < maxDistance && hasOnlyTags(line.cell.tags, CONTINUATION_TAGS);
-    const hasRoom = label.length < MAX_LINE_COUNT && !(hasNumber && line.hasNumber);
-    if (hasRoom && (distance < wrapDistance || isContinuation)) {
+    const canAppend = label.length < MAX_LINE_COUNT && !(hasNumber && line.hasNumber);
+    if (canAppend && (distance < wrapDistance || isContinuation)) {
       label.push(line);
     } else {
       labels.push([line]);

@@ -112,10 +112,10 @@ function levelRows(boxes: TextBox[], textHeight: number): TextBox[] {
   const shifted = selectBest(
     offsets.map((step) => ({ upper: reported.upper + step, lower: reported.lower + step })),
   );
-  const fanned = selectBest(
+  const converging = selectBest(
     offsets.map((step) => ({ upper: shifted.upper + step, lower: shifted.lower - step })),
   );
-  return applySlopes(fanned);
+  return applySlopes(converging);
 }
 
 /** Returns the page's boxes with rotation, skew and perspective removed, so that a row has one y. */

@@ -19,8 +19,9 @@ export function findBalance(
   const addGuesses = (readings: Reading[]): Reading[] =>
     readings.some((reading) => !reading.isAmbiguous) ? readings : [...readings, ...guesses];
   // A base repeats the gross total, which helps when the total is missing or misread.
-  const isGrossDoubtful = entries.some((entry) => entry.isOcr) || grosses.every((gross) => gross.isAmbiguous);
-  const bases = listGuesses(isGrossDoubtful ? listAmounts(entries, 'stampBase', 'sgkBase') : []);
+  const isGrossUncertain =
+    entries.some((entry) => entry.isOcr) || grosses.every((gross) => gross.isAmbiguous);
+  const bases = listGuesses(isGrossUncertain ? listAmounts(entries, 'stampBase', 'sgkBase') : []);
   // Amounts are read without their sign, and deductions can exceed the pay.
   const netOptions = [...addGuesses(nets), ...nets.map((net) => ({ ...net, amount: -net.amount }))];
   // Some payslips list the absence cut among the deductions, after a gross total that still includes it.
@@ -56,18 +57,19 @@ export function findBalance(
       }),
     ),
   );
-  const balance = findMinimum(balances, ({ rank }) => rank);
+  const labelledBalances = balances.filter(({ grossTotal }) => !grossTotal.isAmbiguous);
+  const balance = findMinimum(labelledBalances.length > 0 ? labelledBalances : balances, ({ rank }) => rank);
   if (!balance) {
     return undefined;
   }
   // Two unknown lines can be a deduction and the amount paid after it, or two payments.
-  const hasRivalNet =
+  const hasConflictingNet =
     listAmounts(entries, 'net').length === 0 &&
     balances.some(({ net, rank }) => rank < 2 && net.amount !== balance.net.amount);
   return {
     ...balance,
     grossTotal: confirmReading(balance.grossTotal, true),
-    net: { ...balance.net, isConfirmed: !hasRivalNet, isAmbiguous: hasRivalNet },
+    net: { ...balance.net, isConfirmed: !hasConflictingNet, isAmbiguous: hasConflictingNet },
     isWithholdingConfirmed: true,
   };
 }

@@ -45,6 +45,16 @@ function listLineReadings(entries: Entry[], totalConcept: Concept, partConcept: 
   ];
 }
 
+/** Returns the other base pays that the labels allow, which count only when the earnings add up with them. */
+function listBasePayGuesses(entries: Entry[], basePay: Kurus): Reading[] {
+  const [firstPart = 0] = listAmounts(entries, 'basePart');
+  // `Raporlu Gün` may be pay rather than a cut, and `Temel Ücret` the contract rate above the month's parts.
+  return listGuesses([
+    ...listAmounts(entries, 'absenceCut').map((amount) => basePay + amount),
+    basePay - firstPart,
+  ]);
+}
+
 /** Chooses the base pay, the absence cut and the overtime so that the earnings add up to `grossTotal`. */
 export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined): Earnings {
   const baseReadings = listLineReadings(entries, 'basePay', 'basePart');
@@ -53,12 +63,20 @@ export function resolveEarnings(entries: Entry[], grossTotal: Kurus | undefined)
   const cutSum = sumParts(entries, 'absenceCut');
   const cut = cutSum?.amount ? cutSum : undefined;
   // The contract rate is this month's pay only when the earnings add up with it.
-  const baseOptions = baseReadings.length > 0 ? baseReadings : listGuesses(contractRates);
+  const baseOptions =
+    baseReadings.length > 0
+      ? [...baseReadings, ...listBasePayGuesses(entries, baseReadings[0]!.amount)]
+      : listGuesses(contractRates);
+  const overtimeSums = listSubsetSums(listAmounts(entries, 'overtimeHoursOrPay')).slice(1);
+  const overtimeOptions = [
+    ...(overtimeReadings.length > 0 ? overtimeReadings : [undefined]),
+    ...listGuesses(overtimeSums.map((sum) => sum + (overtimeReadings[0]?.amount ?? 0))),
+  ];
   const extras = listAmounts(entries, 'extraEarning');
 
   const findBalance = (extraSums: Kurus[]): Earnings | undefined => {
     for (const basePay of baseOptions) {
-      for (const overtimeTotal of overtimeReadings.length > 0 ? overtimeReadings : [undefined]) {
+      for (const overtimeTotal of overtimeOptions) {
         for (const absenceCut of cut ? [undefined, cut] : [undefined]) {
           const wages = basePay.amount - (absenceCut?.amount ?? 0) + (overtimeTotal?.amount ?? 0);
           if (extraSums.some((extraSum) => matchesAny(wages + extraSum, [grossTotal ?? 0]))) {

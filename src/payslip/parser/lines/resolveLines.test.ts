@@ -70,6 +70,12 @@ describe('derived lines', () => {
     expect(readText(`${SAMPLE_PAYSLIP}\n  GV İstisnası   4.211,33`).incomeTax).toBe(3948.67);
   });
 
+  test('flags an exemption that exceeds the tax', () => {
+    const lines = readText('GV Matrahı      26.203,80\nGV İstisnası     4.211,33\nKalan GV             0,00');
+
+    expect(lines).toEqual({ taxBase: 26_203.8, incomeTax: 0 });
+  });
+
   test('adds the tax base to a cumulative base before the month', () => {
     const text = SAMPLE_PAYSLIP.replace('Kümülatif Matrah     156.400', 'Dev. GV Matrahı      102.000');
 
@@ -91,6 +97,38 @@ describe('derived lines', () => {
 
     expect(readText(text).net).toBe(-783.73);
   });
+});
+
+describe('earnings that add up to the gross total', () => {
+  test('include overtime pay that is small enough to be hours', () => {
+    const lines = readText('Normal Ücret    45.000,00\nFazla Mesai        300,00\nToplam Kazanç   45.300,00');
+
+    expect(lines.overtimeTotal).toBe(300);
+  });
+
+  test('include paid sick days in the base pay', () => {
+    const lines = readText('Normal Ücret    56.000,00\nRaporlu Gün      4.000,00\nToplam Kazanç   60.000,00');
+
+    expect(lines).toEqual({ basePay: 60_000, grossTotal: 60_000 });
+  });
+
+  test('exclude a contract salary that is labelled like base pay', () => {
+    const lines = readText('Temel Ücret     60.000,00\nNormal Gün      56.000,00\nToplam Kazanç   56.000,00');
+
+    expect(lines.basePay).toBe(56_000);
+  });
+});
+
+test('flags a sum of deductions that includes an amount which the net pay does not', () => {
+  const lines = readText(`${SAMPLE_PAYSLIP}\n  Sağlık Sigortası       1.500,00`);
+
+  expect(lines.otherDeductions).toBeUndefined();
+});
+
+test('keeps a recognized gross total that includes an earning paid in kind', () => {
+  const text = SAMPLE_PAYSLIP.replace('Toplam Kazanç         64.000', 'Toplam Kazanç         66.000');
+
+  expect(readText(`${text}\n  Ayni Yardım            2.000,00`, 'ocr').grossTotal).toBe(66_000);
 });
 
 describe('the absence cut', () => {

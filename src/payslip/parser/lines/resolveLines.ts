@@ -27,7 +27,7 @@ import type { NetPay } from './withholding';
 type Readings = Partial<Record<PayslipLineKey, Reading>>;
 
 const CORE_LINE_KEYS: PayslipLineKey[] = ['grossTotal', 'sgkWorker', 'incomeTax', 'stampDuty', 'net'];
-const MIN_STRAY_AMOUNT_COUNT = 3;
+const MIN_UNMATCHED_AMOUNT_COUNT = 3;
 const MIN_WORKER_RATE = 0.07;
 const MAX_WORKER_RATE = 0.16;
 
@@ -71,9 +71,13 @@ function resolveExemption(
   const differences = [taxBeforeExemption?.amount ?? 0, ...fullTaxes].map(
     (fullTax) => fullTax - knownPayable,
   );
+  const exemption = chooseReading(exemptions, [...differences, ...statute.taxExemptions]);
+  // When no tax is payable, the printed exemption may be the statutory limit, or include the stamp duty's.
+  const mayExceedTax =
+    exemption && knownPayable === 0 && fullTaxes.length > 0 && !matchesAny(exemption.amount, differences);
   return {
     taxBeforeExemption,
-    minWageTaxExemption: chooseReading(exemptions, [...differences, ...statute.taxExemptions]),
+    minWageTaxExemption: mayExceedTax ? { ...exemption, isConfirmed: false, isAmbiguous: true } : exemption,
   };
 }
 
@@ -83,10 +87,10 @@ function isPlausible(key: PayslipLineKey, amount: Kurus, grossTotal = 0): boolea
 }
 
 /** Returns whether so much is unexplained that labels may have been paired with the wrong amounts. */
-function isLayoutDoubtful(entries: Entry[], readings: Readings): boolean {
-  const strayAmounts = listAmounts(entries, 'unknown', 'plainBase', 'plainShare').filter(Boolean);
+function isLayoutAmbiguous(entries: Entry[], readings: Readings): boolean {
+  const unmatchedAmounts = listAmounts(entries, 'unknown', 'plainBase', 'plainShare').filter(Boolean);
   const lacksCoreLine = CORE_LINE_KEYS.some((key) => !readings[key] || readings[key].isAmbiguous);
-  return strayAmounts.length >= MIN_STRAY_AMOUNT_COUNT && lacksCoreLine && !readings.net?.isConfirmed;
+  return unmatchedAmounts.length >= MIN_UNMATCHED_AMOUNT_COUNT && lacksCoreLine && !readings.net?.isConfirmed;
 }
 
 /** OCR can add the same digit to several amounts, such as a 1 for `₺`, which sums do not reveal. */
@@ -98,15 +102,15 @@ function hasScaleError({ sgkBase, sgkWorker, net }: Readings): boolean {
 /** A text layer is exact, so a clear label suffices. A recognized amount also needs arithmetic to agree. */
 function toParsedLines(entries: Entry[], readings: Readings): ParsedPayslip['lines'] {
   const isOcr = entries.some((entry) => entry.isOcr);
-  const trustsLabels = !isOcr && !isLayoutDoubtful(entries, readings);
-  const trustsArithmetic = !(isOcr && hasScaleError(readings));
+  const areLabelsReliable = !isOcr && !isLayoutAmbiguous(entries, readings);
+  const isArithmeticReliable = !(isOcr && hasScaleError(readings));
   const lines: ParsedPayslip['lines'] = {};
   for (const key of PAYSLIP_LINE_KEYS) {
     const reading = readings[key];
     if (reading) {
       const isInRange = isPlausible(key, reading.amount, readings.grossTotal?.amount);
-      const isClear = trustsLabels && !reading.isAmbiguous && isInRange;
-      const isProven = trustsArithmetic && reading.isConfirmed && (isInRange || !isOcr);
+      const isClear = areLabelsReliable && !reading.isAmbiguous && isInRange;
+      const isProven = isArithmeticReliable && reading.isConfirmed && (isInRange || !isOcr);
       lines[key] = { amount: reading.amount, isUncertain: !isClear && !isProven };
     }
   }

@@ -73,15 +73,24 @@ export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPa
     return balance;
   }
 
-  // Without a balance, an unknown line may be a further deduction.
-  const isSumOfItems = listAmounts(entries, 'otherDeductions').length === 0;
-  const mayBeIncomplete = isSumOfItems && listAmounts(entries, 'unknown').some(Boolean);
-  const otherDeductions = labelledOther && {
-    ...labelledOther,
-    isAmbiguous: labelledOther.isAmbiguous || mayBeIncomplete,
-  };
   const [grossTotal] = grosses;
   const [net] = nets;
+  const measureError = ({ total }: Withholding): Kurus =>
+    Math.abs((grossTotal?.amount ?? 0) - total - otherAmount - (net?.amount ?? 0));
+  const isSumOfItems = listAmounts(entries, 'otherDeductions').length === 0;
+  // Without a balance, an unknown line may be a further deduction.
+  const hasUnknownLine = listAmounts(entries, 'unknown').some(Boolean);
+  // An error that equals a printed amount shows that its line is wrongly in the sum, or wrongly left out.
+  const unmappedEntries = entries.filter((entry) => !entry.isMapped);
+  const hasMisclassifiedLine =
+    net?.isAmbiguous === false &&
+    listWithholdings(evidence).some((withholding) =>
+      matchesAny(measureError(withholding), listAmounts(unmappedEntries, 'deductionItem', 'ignored')),
+    );
+  const otherDeductions = labelledOther && {
+    ...labelledOther,
+    isAmbiguous: labelledOther.isAmbiguous || (isSumOfItems && (hasUnknownLine || hasMisclassifiedLine)),
+  };
   const subtotals = [
     ...listAmounts(entries, 'statutoryTotal'),
     ...listAmounts(entries, 'deductionTotal').map((amount) => amount - otherAmount),
@@ -94,8 +103,6 @@ export function resolveNetPay(entries: Entry[], evidence: NetPayEvidence): NetPa
 
   const incomeTaxOptions = narrowOptions(evidence.incomeTaxOptions);
   const stampDutyOptions = narrowOptions(evidence.stampDutyOptions);
-  const measureError = ({ total }: Withholding): Kurus =>
-    Math.abs((grossTotal?.amount ?? 0) - total - otherAmount - (net?.amount ?? 0));
   const nearest = findMinimum(
     listWithholdings({ ...evidence, incomeTaxOptions, stampDutyOptions }),
     measureError,

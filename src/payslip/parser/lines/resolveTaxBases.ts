@@ -61,13 +61,14 @@ export function resolveCumulativeBase(entries: Entry[], evidence: CumulativeEvid
   const monthlyBaseCandidates = [taxBase.amount, calculateMinWageBase(statute.figures, basePay?.amount ?? 0)];
   const fitsTax = (baseStart: Kurus): boolean =>
     baseStart >= 0 && matchesAny(calculateTaxAfter(statute, baseStart, taxBase.amount), fullTaxes);
-  const isSteadySalary = (baseStart: Kurus): boolean =>
+  const matchesConstantSalary = (baseStart: Kurus): boolean =>
     monthlyBaseCandidates.some((base) => base > 0 && baseStart === base * earlierMonthCount);
   // The tax depends on the exact cumulative base only in a month that crosses a bracket limit.
   const isTaxDecisive = !fullTaxes.some((tax) => matchesAny(tax, listFlatTaxes(statute, taxBase.amount)));
   const deriveEnd = (baseStart: Kurus, isAmbiguous: boolean): Reading => ({
     amount: baseStart + taxBase.amount,
-    isConfirmed: taxBase.isConfirmed && (isSteadySalary(baseStart) || (isTaxDecisive && fitsTax(baseStart))),
+    isConfirmed:
+      taxBase.isConfirmed && (matchesConstantSalary(baseStart) || (isTaxDecisive && fitsTax(baseStart))),
     isAmbiguous: isAmbiguous || (taxBase.isAmbiguous && !taxBase.isConfirmed),
   });
 
@@ -98,8 +99,8 @@ export function resolveCumulativeBase(entries: Entry[], evidence: CumulativeEvid
     const isEmptyField = end.amount === 0 && earlierMonthCount !== 0;
     return deriveEnd(end.amount, end.isAmbiguous || isEmptyField);
   }
-  // Both a steady salary before this month and a hire in February print this amount; so does a monthly total.
-  const isUndecidable = earlierMonthCount > 0 && (isSteadySalary(end.amount) || baseStart === 0);
+  // Both a constant salary before this month and a hire in February print this amount; so does a monthly total.
+  const isUndecidable = earlierMonthCount > 0 && (matchesConstantSalary(end.amount) || baseStart === 0);
   // `Kümülatif Gelir Vergisi` is a base when it is too large to be the tax paid so far.
   const exceedsAnyTax =
     ends.length === 1 && end.amount > MAX_TAX_SHARE * taxBase.amount * (earlierMonthCount + 1);
