@@ -6,6 +6,7 @@ import {
   compareLines,
   exceedsTolerance,
   getDifference,
+  getSlipAmounts,
   getVerdict,
   listDifferingKeys,
   type SlipAmounts,
@@ -27,7 +28,7 @@ export interface PayslipCheck {
   verdict: Verdict;
   findings: Finding[];
   inconsistencies: Inconsistency[];
-  /** True when the totals match and only their split between base pay and overtime differs. */
+  /** True when the earnings match in total, and only their split between base pay and overtime differs. */
   isSplitDifferently: boolean;
   /** The differing lines in which a finding or an inconsistency shows. */
   originKeys: ComparisonLineKey[];
@@ -55,16 +56,27 @@ function isNetExplainedByWithholdings(result: MonthResult, slip: SlipAmounts): b
   );
 }
 
-export function checkPayslip(app: MonthCalculation, slip: SlipAmounts): PayslipCheck {
-  const check = createUnexplainedCheck(compareLines(app.result, slip));
+/** True when a wage line differs although the gross total matches or, without one, net pay and all other lines do. */
+function hasDifferentSplit(slip: SlipAmounts, differingKeys: ComparisonLineKey[]): boolean {
+  const isWageKey = (key: ComparisonLineKey): boolean => WAGE_KEYS.includes(key);
+  const isTotalMatched =
+    slip.grossTotal === undefined
+      ? slip.net !== undefined && differingKeys.every(isWageKey)
+      : !differingKeys.includes('grossTotal');
+  return isTotalMatched && differingKeys.some(isWageKey);
+}
+
+export function checkPayslip(app: MonthCalculation, printedSlip: SlipAmounts): PayslipCheck {
+  const check = createUnexplainedCheck(compareLines(app.result, printedSlip));
   const differingKeys = check.unexplainedKeys;
   if (differingKeys.length === 0) {
     return check;
   }
-  const hasTotal = slip.grossTotal !== undefined || slip.net !== undefined;
-  if (hasTotal && differingKeys.every((key) => WAGE_KEYS.includes(key))) {
-    return { ...check, isSplitDifferently: true, unexplainedKeys: [] };
-  }
+  // A different split has no cause among the inputs, so its lines would stop the search above the real causes.
+  const isSplitDifferently = hasDifferentSplit(printedSlip, differingKeys);
+  const slip = isSplitDifferently
+    ? getSlipAmounts(check.lines.filter(({ key }) => !WAGE_KEYS.includes(key)))
+    : printedSlip;
 
   const { findings, calculation } = findCauses(app, slip);
   const remainingKeys = listDifferingKeys(calculation.result, slip);
@@ -77,5 +89,5 @@ export function checkPayslip(app: MonthCalculation, slip: SlipAmounts): PayslipC
   const unexplainedKeys = remainingKeys.filter(
     (key) => differingKeys.includes(key) && !originKeys.includes(key) && !(key === 'net' && isNetExplained),
   );
-  return { ...check, findings, inconsistencies, originKeys, unexplainedKeys };
+  return { ...check, findings, inconsistencies, isSplitDifferently, originKeys, unexplainedKeys };
 }

@@ -39,6 +39,13 @@ export function getAppAmount(result: MonthResult, slip: SlipAmounts, key: Compar
       return getOvertimeTotal(result);
     case 'contributionTotal':
       return result.sgkWorker + result.unemployment;
+    case 'cumulativeBaseEnd': {
+      // Some payslips print the base before the month under the same label.
+      const baseStart = result.cumulativeBaseEnd - result.taxBase;
+      const isBaseStart =
+        slip.cumulativeBaseEnd !== undefined && !exceedsTolerance(slip.cumulativeBaseEnd - baseStart);
+      return isBaseStart ? baseStart : result.cumulativeBaseEnd;
+    }
     default:
       return result[key];
   }

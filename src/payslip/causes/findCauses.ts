@@ -7,7 +7,8 @@ import { listRuleCandidates } from './ruleCandidates';
 import { findCumulativeBaseCandidate, listTaxCandidates } from './taxCandidates';
 import { listDayCandidates, listOvertimeCandidates, listSalaryCandidates } from './wageCandidates';
 
-const EARNING_KEYS: ComparisonLineKey[] = ['basePay', 'absenceCut', 'overtimeTotal', 'grossTotal'];
+/** A cause must not introduce a difference in these lines, since a second cause would have to cancel it exactly. */
+const INVARIANT_KEYS: ComparisonLineKey[] = ['basePay', 'absenceCut', 'overtimeTotal', 'grossTotal', 'net'];
 
 /** Within a rank, earlier generators win: a workplace rule accuses nobody, so it comes first. */
 const CANDIDATE_GENERATORS = [
@@ -59,12 +60,12 @@ function listBestCandidates(app: MonthCalculation, slip: SlipAmounts): ScoredCan
       const originKey =
         candidate.originKeys.find((key) => differingKeys.includes(key) && !remainingKeys.includes(key)) ??
         null;
-      const breaksEarnings = remainingKeys.some(
-        (key) => EARNING_KEYS.includes(key) && !differingKeys.includes(key),
+      const breaksMatchingLine = remainingKeys.some(
+        (key) => INVARIANT_KEYS.includes(key) && !differingKeys.includes(key),
       );
       // An arbitrary value fits any total, so it counts only where the payslip prints the cause's own line.
       const hasEvidence = originKey !== null || candidate.rank < RANKS.arbitrary;
-      const isAccepted = hasEvidence && !breaksEarnings && firstDifferenceIndex > currentIndex;
+      const isAccepted = hasEvidence && !breaksMatchingLine && firstDifferenceIndex > currentIndex;
       return isAccepted ? [{ ...candidate, originKey, firstDifferenceIndex }] : [];
     },
   );

@@ -63,7 +63,10 @@ export function VerdictCard({ check, month }: { check: PayslipCheck; month: Mont
   const { t } = translator;
   const { findings, inconsistencies, unexplainedKeys } = check;
   const differingLineCount = check.lines.filter((line) => exceedsTolerance(line.diff)).length;
-  const hasSingleCause = findings.length === 1 && inconsistencies.length + unexplainedKeys.length === 0;
+  const hasSingleCause =
+    findings.length === 1 &&
+    inconsistencies.length + unexplainedKeys.length === 0 &&
+    !check.isSplitDifferently;
   return (
     <Card>
       <View style={styles.verdict}>
