@@ -5,6 +5,13 @@ import { createTextBoxes, openPayslipCheck, pickPdf, pickTextPdf } from '../../.
 import { enterText, press } from '../../../../test/renderApp';
 import { PayslipReadError } from '../../../services/payslipFile/PayslipReadError';
 
+const FEBRUARY_ROWS = [
+  ['Dönem', 'Şubat 2027'],
+  ['Toplam Kazanç', '67.500,00'],
+  ['SGK İşçi Payı', '9.450,00'],
+  ['Net Ödenen', '54.060,70'],
+];
+
 const listFiles = (app) => [...app.services.files.contentByUri.keys()];
 
 async function pickProtectedPdf() {
@@ -112,15 +119,17 @@ test('deletes a protected PDF when the password prompt is left', async () => {
   expect(listFiles(app)).toEqual([]);
 });
 
+test('returns to the choice of payslips from the chosen one', async () => {
+  await pickTextPdf(await openPayslipCheck(), [SAMPLE_PAYSLIP_ROWS, FEBRUARY_ROWS]);
+  await press(/^February 2027/);
+
+  await press('Back');
+
+  expect(await screen.findByText(/^The file holds several payslips/)).toBeOnTheScreen();
+});
+
 test('lets the user choose among several payslips', async () => {
-  const app = await openPayslipCheck();
-  const februaryRows = [
-    ['Dönem', 'Şubat 2027'],
-    ['Toplam Kazanç', '67.500,00'],
-    ['SGK İşçi Payı', '9.450,00'],
-    ['Net Ödenen', '54.060,70'],
-  ];
-  await pickTextPdf(app, [SAMPLE_PAYSLIP_ROWS, februaryRows]);
+  await pickTextPdf(await openPayslipCheck(), [SAMPLE_PAYSLIP_ROWS, FEBRUARY_ROWS]);
 
   await press(/^February 2027/);
 

@@ -41,7 +41,7 @@ export function PayslipReadScreen({ navigation, route }: ScreenProps<'PayslipRea
       {state.status === 'read' && onlyPayslip === undefined && (
         <PayslipChoice
           payslips={state.payslips}
-          onChoose={(payslip) => navigation.replace('PayslipReview', { month, source, payslip })}
+          onChoose={(payslip) => navigation.navigate('PayslipReview', { month, source, payslip })}
         />
       )}
       {state.status === 'failed' && (
