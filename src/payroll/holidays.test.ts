@@ -8,6 +8,13 @@ test('joins the days of a feast and keeps its half-day eve apart', () => {
   ]);
 });
 
+test('counts a day that two holidays share in both', () => {
+  expect(listHolidayPeriods(BUNDLED_TAX_TABLES, 2027).slice(6, 8)).toMatchObject([
+    { name: 'Kurban Bayramı', date: '2027-05-16', dayCount: 4 },
+    { name: 'Atatürk’ü Anma, Gençlik ve Spor Bayramı', date: '2027-05-19', dayCount: 1 },
+  ]);
+});
+
 test.each([
   ['later in the year', '2027-03-22', '2027-04-23', 32],
   ['in progress', '2027-03-11', '2027-03-09', 0],

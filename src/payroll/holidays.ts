@@ -7,11 +7,18 @@ export interface HolidayPeriod extends Holiday {
   dayCount: number;
 }
 
+/** The tables have one entry per date, which joins the names of coinciding holidays. */
+function splitCoincidingHolidays(holiday: Holiday): Holiday[] {
+  return holiday.name.split(' / ').map((name) => ({ ...holiday, name }));
+}
+
 export function listHolidayPeriods(tables: TaxTables, year: number): HolidayPeriod[] {
   const periods: HolidayPeriod[] = [];
-  for (const holiday of tables[year]?.holidays ?? []) {
-    const previous = periods[periods.length - 1];
-    if (previous?.name === holiday.name && shiftDate(previous.lastDate, 1) === holiday.date) {
+  for (const holiday of tables[year]?.holidays.flatMap(splitCoincidingHolidays) ?? []) {
+    const previous = periods.find(
+      ({ name, lastDate }) => name === holiday.name && shiftDate(lastDate, 1) === holiday.date,
+    );
+    if (previous !== undefined) {
       previous.lastDate = holiday.date;
       previous.dayCount += 1;
     } else {

@@ -55,7 +55,7 @@ export function HolidaysTopic({ year }: { year: number }): ReactNode {
         source={t('reference.holidays.source')}
       >
         {listHolidayPeriods(tables, year).map((period) => (
-          <HolidayRow key={period.date} period={period} timing={getTiming(period)} />
+          <HolidayRow key={period.date + period.name} period={period} timing={getTiming(period)} />
         ))}
       </SourcedList>
     </>
