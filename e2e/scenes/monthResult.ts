@@ -39,6 +39,14 @@ export const scenes = [
     options: { records: closeMonths(createRecords(), ['2027-03'], TEST_CONTEXT) },
     prepare: openResult,
   },
+  {
+    name: 'result-largest-salary',
+    options: {
+      records: createRecords({ profile: { salaryType: 'net', monthlyAmount: 1_000_000_000 } }),
+      pro: 'yes',
+    },
+    prepare: openResult,
+  },
   { name: 'result-notices', options: { records: NEGATIVE_NET_RECORDS }, prepare: openResult },
   {
     name: 'result-future',

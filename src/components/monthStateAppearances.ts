@@ -3,7 +3,7 @@ import type { Appearance } from '../theme/payrollAppearance';
 
 export const MONTH_STATE_APPEARANCES: Record<CalculatedMonth['state'] | 'future', Appearance> = {
   closed: { icon: 'lock-closed', hue: 'blue' },
-  open: { icon: 'lock-open', hue: 'indigo' },
+  open: { icon: 'lock-open-outline', hue: 'indigo' },
   estimated: { icon: 'ellipse-outline', hue: 'gray' },
   future: { icon: 'time', hue: 'gray' },
 };

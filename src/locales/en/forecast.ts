@@ -2,7 +2,7 @@ import type { forecast as turkishForecast } from '../tr/forecast';
 
 export const forecast: typeof turkishForecast = {
   title: 'Forecast',
-  total: { one: 'Take-home next month', other: 'Take-home in %{count} months' },
+  total: { one: 'Take-home next month', other: 'Take-home over %{count} months' },
   monthCount: '%{count} mo',
   fewerMonths: 'One month fewer',
   moreMonths: 'One month more',
@@ -37,7 +37,7 @@ export const forecast: typeof turkishForecast = {
   appliedAsIs: 'Scheduled raises, monthly items and entries logged ahead apply as they are.',
   extras: 'One-off extras',
   noHistoryMessage:
-    'No month is closed yet, so the forecast rests on your salary alone. As you close months, your average overtime and extras are added.',
+    'No month is closed yet, so the forecast uses your salary alone. As you close months, your average overtime and extras are added.',
   scenario: {
     open: 'Try a raise or overtime',
     title: 'What if?',
@@ -47,7 +47,7 @@ export const forecast: typeof turkishForecast = {
     raiseHint: 'New salary: %{amount}',
     raiseMonth: 'Starting in',
     overtime: 'Overtime hours a month',
-    difference: { one: 'Difference next month', other: 'Difference in %{count} months' },
+    difference: { one: 'Difference next month', other: 'Difference over %{count} months' },
     invalid: 'Correct the marked field to see the difference.',
   },
 };

@@ -2,7 +2,7 @@ import type { monthResult as turkishMonthResult } from '../tr/monthResult';
 
 export const monthResult: typeof turkishMonthResult = {
   shares: { net: 'Net', sgk: 'SGK', tax: 'Tax', other: 'Other' },
-  hint: 'Tap a line to see how it is calculated. Results are informational and are not legal or financial advice.',
+  hint: 'Tap a line to see how it is calculated.',
   export: 'Export month',
   checkPayslip: 'Check payslip',
   finish: 'Finish',
@@ -11,7 +11,7 @@ export const monthResult: typeof turkishMonthResult = {
   closedTitle: 'This month is closed',
   closedHint: 'Its entries are locked.',
   proTitle: 'Is your payslip right?',
-  proHint: 'Compare it line by line and see the cause',
+  proHint: 'Compare it line by line',
   reopen: 'Reopen',
   reopened: '%{month} is open again',
   notices: {
@@ -30,7 +30,7 @@ export const monthResult: typeof turkishMonthResult = {
     absenceCut: 'Salary ÷ 30 × unpaid days',
     overtime: 'Hours × salary ÷ monthly hours × multiplier',
     holidayDailyWage: 'Salary ÷ 30 × holidays worked + extra hours × hourly rate × weekday multiplier',
-    grossUp: '%{net} net takes %{gross} gross.',
+    grossUp: '%{net} net is %{gross} gross.',
     taxableItem: 'The amount you entered. SGK and taxes apply to it.',
     nonTaxableItem: 'The amount you entered. No SGK or tax is taken from it.',
     mealItem: 'Nothing is taken from meal pay up to a daily limit.',

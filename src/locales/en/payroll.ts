@@ -48,6 +48,7 @@ export const payroll: typeof turkishPayroll = {
     otherDeductions: 'Other deductions',
     net: 'Net take-home',
   },
+  disclaimer: 'Results are informational and are not legal or financial advice.',
   halfDayHoliday: 'half day',
 };
 

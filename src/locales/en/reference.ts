@@ -54,7 +54,7 @@ export const reference: typeof turkishReference = {
     sgk: 'SGK contributions',
     retiredRate: 'Working retiree (SGDP)',
     sgkCeiling: 'Monthly SGK ceiling',
-    sgkSource: 'Law 5510, Articles 81 and 82; Law 4447, Article 49.',
+    sgkSource: 'Law 5510; Law 4447, Article 49.',
     meal: 'Daily meal exemption',
     mealTax: 'For tax',
     mealSgk: 'For SGK',

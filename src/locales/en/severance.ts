@@ -1,7 +1,7 @@
 import type { severance as turkishSeverance } from '../tr/severance';
 
 export const severance: typeof turkishSeverance = {
-  title: 'Severance & Notice',
+  title: 'Severance & notice',
   total: 'Total net',
   atLeast: 'At least',
   fixFields: 'Correct the marked field to see the result.',
@@ -9,6 +9,7 @@ export const severance: typeof turkishSeverance = {
   severancePay: 'Severance pay',
   noticePay: 'Notice pay',
   severanceShort: 'Severance',
+  notEligible: 'Under a year',
   noticeShort: 'Notice',
   endDate: 'Last day of work',
   startedOn: 'Started on %{date}',
@@ -20,7 +21,7 @@ export const severance: typeof turkishSeverance = {
   solvedFromNet: 'Worked out from your net salary for that month.',
   extras: 'Regular monthly extras (gross)',
   extrasHint: 'Any meal and transport pay, and a twelfth of a yearly bonus.',
-  extrasSuggested: 'From your monthly items: %{names}. Add a twelfth of any yearly bonus.',
+  extrasSuggested: 'Included: %{names}. Add a twelfth of any yearly bonus.',
   service: 'Length of service',
   serviceUnits: {
     years: { one: '%{count} year', other: '%{count} years' },
@@ -51,5 +52,4 @@ export const severance: typeof turkishSeverance = {
   ceilingHint: 'The Treasury announces it every January and July.',
   ceilingTooLow: 'Cannot be below the last known ceiling, %{amount}.',
   substituteTables: 'Tax tables for %{year} are not available; those of %{tableYear} are used.',
-  disclaimer: 'Results are for information and are not legal or financial advice.',
 };

@@ -1,5 +1,5 @@
 export const forecast = {
-  title: 'Maaş tahmini',
+  title: 'Tahmin',
   total: { one: 'Gelecek ay ele geçecek', other: '%{count} ayda ele geçecek' },
   monthCount: '%{count} ay',
   fewerMonths: 'Bir ay azalt',
@@ -12,7 +12,7 @@ export const forecast = {
   causes: {
     newYear: 'Yeni yılda matrah sıfırlanıyor; vergi %{rate} diliminden başlıyor.',
     higherBracket: 'Kümülatif matrahın %{rate} vergi dilimine giriyor.',
-    fullMonthInBracket: 'İlk kez ayın tamamı %{rate} diliminde vergileniyor.',
+    fullMonthInBracket: 'Aylık matrahın ilk kez tümüyle %{rate} diliminde.',
     exemptionUp: 'Asgari ücret istisnası %{amount} artıyor.',
     exemptionDown: 'Asgari ücret istisnası %{amount} azalıyor.',
     earningsUp: 'Ek ödemelerin %{amount} artıyor.',
@@ -32,7 +32,7 @@ export const forecast = {
   netContract: 'Maaşın net olduğu için dilim farkı maaşına değil, mesai ve brüt ek ödemelerine yansır.',
   averages: 'Kullanılan aylık ortalamalar',
   averagedMonths: 'Kapalı aylardan: %{months}.',
-  appliedAsIs: 'Planlı zamların, her ay tekrarlananlar ve ileri tarihli kayıtların olduğu gibi eklenir.',
+  appliedAsIs: 'Planlı zamlar, düzenli kalemler ve ileri tarihli kayıtlar olduğu gibi eklenir.',
   extras: 'Tek seferlik ek ödemeler',
   noHistoryMessage:
     'Henüz kapalı bir ay olmadığı için tahmin yalnızca maaşına dayanıyor. Ayları kapattıkça mesai ve prim ortalaman da eklenir.',

@@ -1,6 +1,6 @@
 export const monthResult = {
   shares: { net: 'Net', sgk: 'SGK', tax: 'Vergi', other: 'Diğer' },
-  hint: 'Nasıl hesaplandığını görmek için bir satıra dokun. Sonuçlar bilgi amaçlıdır; hukuki ya da mali tavsiye değildir.',
+  hint: 'Hesabını görmek için bir satıra dokun.',
   export: 'Ayı dışa aktar',
   checkPayslip: 'Bordro kontrolü',
   finish: 'Ayı bitir',
@@ -9,7 +9,7 @@ export const monthResult = {
   closedTitle: 'Bu ay kapalı',
   closedHint: 'Kayıtları kilitli.',
   proTitle: 'Bordron doğru mu?',
-  proHint: 'Satır satır karşılaştır, farkın nedenini gör',
+  proHint: 'Satır satır karşılaştır',
   reopen: 'Yeniden aç',
   reopened: '%{month} yeniden açıldı',
   notices: {
@@ -28,7 +28,7 @@ export const monthResult = {
     absenceCut: 'Maaş ÷ 30 × ücreti ödenmeyen gün',
     overtime: 'Saat × maaş ÷ aylık çalışma saati × katsayı',
     holidayDailyWage: 'Maaş ÷ 30 × çalışılan tatil günü + fazla saat × saatlik ücret × hafta içi katsayısı',
-    grossUp: 'Net %{net} için brüt karşılığı %{gross}.',
+    grossUp: 'Net %{net}, brüt %{gross} eder.',
     taxableItem: 'Girdiğin tutar. SGK primine ve vergiye tabidir.',
     nonTaxableItem: 'Girdiğin tutar. SGK primi ve vergi kesilmez.',
     mealItem: 'Yemek parasının günlük sınıra kadar olan kısmından kesinti yapılmaz.',

@@ -46,6 +46,7 @@ export const payroll = {
     otherDeductions: 'Diğer kesintiler',
     net: 'Net ele geçen',
   },
+  disclaimer: 'Sonuçlar bilgi amaçlıdır; hukuki ya da mali tavsiye değildir.',
   halfDayHoliday: 'yarım gün',
 };
 

@@ -27,7 +27,7 @@ export const reference = {
     ownTier: { one: 'Kıdemin %{count} yıl', other: 'Kıdemin %{count} yıl' },
     rules:
       '18 yaş ve altı ile 50 yaş ve üzeri için en az 20 gündür. Hafta tatili ve resmî tatiller izinden sayılmaz.',
-    source: '4857 sayılı İş Kanunu, madde 53 ve 56.',
+    source: '4857 sayılı İş Kanunu, madde\u00A053\u00A0ve\u00A056.',
   },
   tax: {
     cumulativeBase: '%{month} sonunda kümülatif matrahın',
@@ -42,8 +42,8 @@ export const reference = {
     disability: 'Aylık engellilik indirimi',
     degree: '%{degree}. derece',
     stampRate: 'Oran',
-    stampHint: 'Ücretin asgari ücret kadarlık kısmından gelir ve damga vergisi kesilmez.',
-    source: 'Gelir Vergisi Genel Tebliği, seri no. %{number}.',
+    stampHint: 'Maaşının asgari ücret kadar olan kısmından gelir ve damga vergisi kesilmez.',
+    source: '%{number} seri no.lu Gelir Vergisi Genel Tebliği.',
     stampSource: '488 sayılı Damga Vergisi Kanunu.',
   },
   wages: {
@@ -52,11 +52,11 @@ export const reference = {
     sgk: 'SGK kesintileri',
     retiredRate: 'Çalışan emekli (SGDP)',
     sgkCeiling: 'Aylık SGK tavanı',
-    sgkSource: '5510 sayılı Kanun, madde 81 ve 82; 4447 sayılı Kanun, madde 49.',
+    sgkSource: '5510 sayılı Kanun; 4447 sayılı Kanun, madde 49.',
     meal: 'Günlük yemek istisnası',
     mealTax: 'Vergi için',
     mealSgk: 'SGK için',
-    mealSource: 'Gelir Vergisi Genel Tebliği, seri no. %{number}; 5510 sayılı Kanun, madde 80.',
+    mealSource: '%{number} seri no.lu Gelir Vergisi Genel Tebliği; 5510 sayılı Kanun, madde 80.',
     severance: 'Kıdem tazminatı',
     severanceCeiling: 'Yıllık tavan',
     severanceSource: 'Hazine ve Maliye Bakanlığı genelgeleri.',
@@ -67,7 +67,7 @@ export const reference = {
         hint: 'Kanundaki artış kuralından hesaplandı; resmî tutar farklı olabilir.',
       },
       unverified: { label: 'Doğrulanmadı', hint: 'Bu tutar resmî bir kaynakla doğrulanamadı.' },
-      unknown: { label: 'Henüz eklenmedi', hint: 'Açıklanan tutar, uygulama güncellenince eklenecek.' },
+      unknown: { label: 'Henüz eklenmedi', hint: 'Tutar, uygulama güncellenince eklenecek.' },
     },
   },
   holidays: {

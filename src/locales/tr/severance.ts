@@ -7,6 +7,7 @@ export const severance = {
   severancePay: 'Kıdem tazminatı',
   noticePay: 'İhbar tazminatı',
   severanceShort: 'Kıdem',
+  notEligible: 'Yıl dolmadı',
   noticeShort: 'İhbar',
   endDate: 'İşten çıkış tarihi',
   startedOn: 'İşe giriş: %{date}',
@@ -18,7 +19,7 @@ export const severance = {
   solvedFromNet: 'Net maaşından, çıkış ayına göre hesaplandı.',
   extras: 'Aylık düzenli ek ödemeler (brüt)',
   extrasHint: 'Varsa yemek, yol ve yıllık ikramiyenin on ikide biri.',
-  extrasSuggested: 'Her ay aldıklarından: %{names}. Yıllık ikramiyen varsa on ikide birini ekle.',
+  extrasSuggested: 'Dahil olanlar: %{names}. Yıllık ikramiyen varsa on ikide birini ekle.',
   service: 'Hizmet süresi',
   serviceUnits: {
     years: { one: '%{count} yıl', other: '%{count} yıl' },
@@ -49,5 +50,4 @@ export const severance = {
   ceilingHint: 'Hazine ve Maliye Bakanlığı her ocak ve temmuzda açıklar.',
   ceilingTooLow: 'Son bilinen tavandan (%{amount}) düşük olamaz.',
   substituteTables: '%{year} vergi tabloları henüz yok; %{tableYear} tabloları kullanıldı.',
-  disclaimer: 'Sonuçlar bilgi amaçlıdır; hukuki ya da mali tavsiye değildir.',
 };

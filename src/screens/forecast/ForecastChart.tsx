@@ -46,7 +46,7 @@ export function ForecastChart({
     return causes.some(isTaxCause) ? (
       <Polygon
         key={month}
-        points={formatDiamondPoints(x, y, radius + 3)}
+        points={formatDiamondPoints(x, y, radius + 2)}
         fill={colors.orange.bright}
         {...outline}
       />

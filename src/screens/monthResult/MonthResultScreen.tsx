@@ -50,6 +50,11 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
   const breakdown = createBreakdown(calculation);
   const notes = breakdown.statutory.filter((line) => line.emphasis === 'note');
   const netLine = breakdown.other.find((line) => line.key === 'net')!;
+  const footnotes = {
+    earnings: t('monthResult.hint'),
+    statutory: undefined,
+    other: t('payroll.disclaimer'),
+  };
   const exportButton = (
     <IconButton
       icon="share-outline"
@@ -78,11 +83,7 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
         <Notice key={notice.type} message={describeMonthNotice(translator, notice)} />
       ))}
       {BREAKDOWN_SECTIONS.map((section) => (
-        <Section
-          key={section}
-          title={t(`payroll.sections.${section}`)}
-          footnote={section === 'other' ? t('monthResult.hint') : undefined}
-        >
+        <Section key={section} title={t(`payroll.sections.${section}`)} footnote={footnotes[section]}>
           <ListCard>
             {breakdown[section]
               .filter((line) => line.emphasis !== 'note' && line !== netLine)
@@ -103,13 +104,11 @@ export function MonthResultScreen({ navigation, route }: ScreenProps<'MonthResul
         </Section>
       ))}
       {!isPro && !isFuture && (
-        <ListCard>
+        <ListCard hue="indigo">
           <ListRow
-            icon="scan"
-            hue="indigo"
             title={t('monthResult.proTitle')}
             subtitle={t('monthResult.proHint')}
-            trailing={<Badge color="indigo" label={t('common.pro')} />}
+            trailing={<Badge icon="lock-closed" color="indigo" label={t('common.pro')} />}
             onPress={() => navigation.navigate('PayslipCheck', { month })}
           />
         </ListCard>

@@ -44,7 +44,7 @@ function LeaveDetails({ balance }: { balance: LeaveBalance }): ReactNode {
           value={formatDayCount(plannedDayCount)}
         />
       )}
-      {carriedOverDayCount !== null && (
+      {carriedOverDayCount !== null && (!isFirstYear || carriedOverDayCount > 0) && (
         <ListRow
           icon="arrow-redo"
           hue="green"

@@ -21,7 +21,7 @@ export function ReferenceHero({ label, headline, caption, children }: ReferenceH
         {label}
       </Text>
       {typeof headline === 'string' ? (
-        <Text variant="largeTitle" color="onPrimary">
+        <Text variant="largeTitle" color="onPrimary" style={styles.headline}>
           {headline}
         </Text>
       ) : (
@@ -36,5 +36,6 @@ export function ReferenceHero({ label, headline, caption, children }: ReferenceH
 }
 
 const styles = StyleSheet.create({
+  headline: { marginBottom: 2 },
   caption: { marginTop: 2 },
 });

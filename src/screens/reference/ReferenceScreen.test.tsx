@@ -16,6 +16,12 @@ test('shows the date on which leave starts in the first year', async () => {
   expect(screen.getByText('10 February 2028')).toBeOnTheScreen();
 });
 
+test('offers no carried-over days in the first year', async () => {
+  await openTopic('Leave', { profile: { employmentStart: '2027-02-10' } });
+
+  expect(screen.queryByText('Carried over')).toBeNull();
+});
+
 test('adds carried-over days on their own row', async () => {
   await openTopic('Leave', { profile: { carriedOverLeaveDayCount: 4 } });
 

@@ -100,6 +100,12 @@ test('names the day on which the first year is complete', async () => {
   expect(screen.queryByTestId('severance-pay')).toBeNull();
 });
 
+test('says in the summary why there is no severance pay in the first year', async () => {
+  await openSeverance({ profile: { employmentStart: '2026-09-01' } });
+
+  expect(screen.getByText('Under a year')).toBeOnTheScreen();
+});
+
 test('starts on the start date of a job that has not begun', async () => {
   await openSeverance({ profile: { employmentStart: '2027-05-10' } });
 

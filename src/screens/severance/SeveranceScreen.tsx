@@ -38,7 +38,7 @@ export function SeveranceScreen(): ReactNode {
       )}
       {termination && <TerminationBreakdown termination={termination} />}
       <Text variant="caption" color="secondary" style={styles.note}>
-        {t('severance.disclaimer')}
+        {t('payroll.disclaimer')}
       </Text>
     </Screen>
   );

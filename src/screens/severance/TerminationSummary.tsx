@@ -6,15 +6,13 @@ import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/HeroCard';
 import { Text } from '../../components/Text';
 import { useTranslator } from '../../hooks/useTranslator';
-import type { Kurus } from '../../payroll/money';
 import type { Termination } from '../../payroll/termination';
 import { createStyles } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
 
 const NO_VALUE = '—';
 
-function SummaryPart({ label, amount }: { label: string; amount: Kurus | undefined }): ReactNode {
-  const { formatMoney } = useTranslator();
+function SummaryPart({ label, value = NO_VALUE }: { label: string; value: string | undefined }): ReactNode {
   const styles = useStyles();
   return (
     <View accessible style={styles.part}>
@@ -22,7 +20,7 @@ function SummaryPart({ label, amount }: { label: string; amount: Kurus | undefin
         {label}
       </Text>
       <Text weight="semibold" color="onPrimary" maxScale={1.5} isNumeric>
-        {amount === undefined ? NO_VALUE : formatMoney(amount)}
+        {value}
       </Text>
     </View>
   );
@@ -30,8 +28,10 @@ function SummaryPart({ label, amount }: { label: string; amount: Kurus | undefin
 
 /** Keeps its layout while `termination` is undefined, so that the field being edited does not move. */
 export function TerminationSummary({ termination }: { termination: Termination | undefined }): ReactNode {
-  const { t } = useTranslator();
+  const { t, formatMoney } = useTranslator();
   const styles = useStyles();
+  const describeSeverance = ({ severance }: Termination): string =>
+    severance.isEligible ? formatMoney(severance.net) : t('severance.notEligible');
   return (
     <HeroCard>
       <View style={styles.heading}>
@@ -52,8 +52,14 @@ export function TerminationSummary({ termination }: { termination: Termination |
         )}
       </View>
       <View style={styles.parts}>
-        <SummaryPart label={t('severance.severanceShort')} amount={termination?.severance.net} />
-        <SummaryPart label={t('severance.noticeShort')} amount={termination?.notice.net} />
+        <SummaryPart
+          label={t('severance.severanceShort')}
+          value={termination && describeSeverance(termination)}
+        />
+        <SummaryPart
+          label={t('severance.noticeShort')}
+          value={termination && formatMoney(termination.notice.net)}
+        />
       </View>
     </HeroCard>
   );
