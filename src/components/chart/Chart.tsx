@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -41,6 +41,26 @@ interface ChartProps {
   /** For marks that cannot take percentages as coordinates, such as a polyline. */
   onPlotWidthChange?: (width: number) => void;
 }
+
+const ColumnLabel = memo(function ColumnLabel({
+  text,
+  isSelected,
+}: {
+  text: string;
+  isSelected: boolean;
+}): ReactNode {
+  return (
+    <Text
+      {...AXIS_TEXT}
+      align="center"
+      weight={isSelected ? 'bold' : 'regular'}
+      color={isSelected ? 'default' : 'secondary'}
+      style={styles.columnLabel}
+    >
+      {text}
+    </Text>
+  );
+});
 
 /** The frame of a chart of amounts: a zero-based axis, and a tooltip that follows a tap or a horizontal drag. */
 export function Chart(props: ChartProps): ReactNode {
@@ -120,16 +140,7 @@ export function Chart(props: ChartProps): ReactNode {
           </Svg>
           <View style={styles.columnLabels}>
             {points.map(({ axisLabel }, index) => (
-              <Text
-                key={index}
-                {...AXIS_TEXT}
-                align="center"
-                weight={index === selectedIndex ? 'bold' : 'regular'}
-                color={index === selectedIndex ? 'default' : 'secondary'}
-                style={styles.columnLabel}
-              >
-                {axisLabel}
-              </Text>
+              <ColumnLabel key={index} text={axisLabel} isSelected={index === selectedIndex} />
             ))}
           </View>
         </PlotTouchArea>

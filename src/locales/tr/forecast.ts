@@ -26,7 +26,7 @@ export const forecast = {
   },
   table: 'Ay ay',
   gross: 'Brüt %{amount}',
-  withTables: '%{year} tablolarıyla',
+  withTables: '%{year}\u00A0tablolarıyla',
   substituteTables:
     'Sonraki yılın vergi dilimleri ve asgari ücreti henüz belli değil; işaretli aylarda %{year} tabloları kullanıldı.',
   netContract: 'Maaşın net olduğu için dilim farkı maaşına değil, mesai ve brüt ek ödemelerine yansır.',

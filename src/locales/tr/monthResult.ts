@@ -1,6 +1,6 @@
 export const monthResult = {
   shares: { net: 'Net', sgk: 'SGK', tax: 'Vergi', other: 'Diğer' },
-  hint: 'Hesabını görmek için bir satıra dokun.',
+  hint: 'Formülünü görmek için bir satıra dokun.',
   export: 'Ayı dışa aktar',
   checkPayslip: 'Bordro kontrolü',
   finish: 'Ayı bitir',

@@ -7,10 +7,12 @@ import { useTheme } from '../../theme/theme';
 
 const MAX_RADIUS = 4;
 
-const BAR_PAINTS = {
-  closed: { fillOpacity: 1 },
-  open: { fillOpacity: 0.5 },
-  estimated: { fillOpacity: 0.14, strokeDasharray: '3 2.5' },
+const { closed, open } = MONTH_STATE_APPEARANCES;
+
+const BAR_STYLES = {
+  closed: { hue: closed.hue, fillOpacity: 1 },
+  open: { hue: open.hue, fillOpacity: 0.5 },
+  estimated: { hue: closed.hue, fillOpacity: 0.14, strokeDasharray: '3 2.5' },
 };
 
 interface BarProps {
@@ -29,6 +31,7 @@ export const Bar = memo(function Bar({ state, ...frame }: BarProps): ReactNode {
   if (state === undefined) {
     return <Rect {...frame} rx={radius} fill={colors.gray.tint} />;
   }
-  const color = colors[MONTH_STATE_APPEARANCES[state].hue].bright;
-  return <Rect {...frame} {...BAR_PAINTS[state]} rx={radius} fill={color} stroke={color} strokeWidth={1.5} />;
+  const { hue, ...paint } = BAR_STYLES[state];
+  const color = colors[hue].bright;
+  return <Rect {...frame} {...paint} rx={radius} fill={color} stroke={color} strokeWidth={1.5} />;
 });

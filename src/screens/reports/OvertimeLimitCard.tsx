@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -11,11 +11,7 @@ import type { OvertimeUsage } from '../../payroll/yearSummary';
 import { OVERTIME_APPEARANCE } from '../../theme/payrollAppearance';
 import { SPACING } from '../../theme/tokens';
 
-export const OvertimeLimitCard = memo(function OvertimeLimitCard({
-  usage,
-}: {
-  usage: OvertimeUsage;
-}): ReactNode {
+export function OvertimeLimitCard({ usage }: { usage: OvertimeUsage }): ReactNode {
   const { t, formatNumber, formatHours, formatHoursShort } = useTranslator();
   const isExceeded = usage.remainingHours < 0;
   const hue = isExceeded ? 'red' : OVERTIME_APPEARANCE.hue;
@@ -35,7 +31,7 @@ export const OvertimeLimitCard = memo(function OvertimeLimitCard({
       </Text>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, gap: SPACING.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -70,7 +70,7 @@ function RowContent({ title, totals, state }: RowContentProps): ReactNode {
 }
 
 /** The year's months, latest first, and their total. */
-export const ReportRows = memo(function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
+export function ReportRows({ summary }: { summary: YearSummary }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { t, formatMonthName } = useTranslator();
@@ -101,7 +101,7 @@ export const ReportRows = memo(function ReportRows({ summary }: { summary: YearS
       </ListCard>
     </Section>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: 1, paddingVertical: 10 },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '../../components/Amount';
@@ -18,11 +18,9 @@ import { getOvertimeUsage, summarizeYear } from '../../payroll/yearSummary';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
-import { OvertimeLimitCard } from './OvertimeLimitCard';
 import { ProTiles } from './ProTiles';
-import { ReportRows } from './ReportRows';
-import { YearBreakdown } from './YearBreakdown';
 import { YearChart } from './YearChart';
+import { YearDetails } from './YearDetails';
 
 export function ReportsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -32,6 +30,9 @@ export function ReportsScreen(): ReactNode {
   const [year, selectYear] = useSelectedYear();
   const summary = useMemo(() => summarizeYear(ledger, year, today), [ledger, year, today]);
   const overtimeUsage = useMemo(() => getOvertimeUsage(ledger, year, today), [ledger, year, today]);
+  // The details hold most of the screen's views, so they follow the header and the chart in a later render.
+  const deferredSummary = useDeferredValue(summary);
+  const deferredOvertimeUsage = useDeferredValue(overtimeUsage);
   const hasResults = summary.months.length > 0;
 
   const actions = (
@@ -68,9 +69,7 @@ export function ReportsScreen(): ReactNode {
         )
       )}
       <ProTiles />
-      {hasResults && <ReportRows summary={summary} />}
-      {(hasResults || overtimeUsage.hours > 0) && <OvertimeLimitCard usage={overtimeUsage} />}
-      {hasResults && <YearBreakdown totals={summary.totals} />}
+      <YearDetails summary={deferredSummary} overtimeUsage={deferredOvertimeUsage} />
     </Screen>
   );
 }

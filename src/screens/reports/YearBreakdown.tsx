@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
@@ -8,7 +8,7 @@ import type { PayTotals } from '../../payroll/yearSummary';
 
 const DEDUCTION_KEYS = ['sgkWorker', 'unemployment', 'incomeTax', 'stampDuty', 'otherDeductions'] as const;
 
-export const YearBreakdown = memo(function YearBreakdown({ totals }: { totals: PayTotals }): ReactNode {
+export function YearBreakdown({ totals }: { totals: PayTotals }): ReactNode {
   const { t, formatMoney } = useTranslator();
   return (
     <Section title={t('reports.breakdown')}>
@@ -25,4 +25,4 @@ export const YearBreakdown = memo(function YearBreakdown({ totals }: { totals: P
       </ListCard>
     </Section>
   );
-});
+}
