@@ -31,6 +31,16 @@ export const scenes = [
     },
   },
   {
+    name: 'onboarding-start-date-missing',
+    options: FIRST_LAUNCH,
+    async prepare(page, { t }) {
+      await tap(page, t('onboarding.start'));
+      await fillField(page, t('profile.monthlyAmount'), ANSWERS.amount);
+      await tap(page, t('common.continue'));
+      await page.getByTestId('toast').waitFor();
+    },
+  },
+  {
     name: 'onboarding-salary',
     options: FIRST_LAUNCH,
     prepare: (page, translator) => enterSalary(page, ANSWERS, translator),

@@ -12,7 +12,11 @@ export const onboarding: typeof turkishOnboarding = {
   restoreBackup: 'Restore from backup',
   progress: 'Step %{stepNumber} of %{stepCount}',
   finish: 'Save and start',
-  salary: { title: 'Your salary', description: 'Your salary and start date are all we need.' },
+  salary: {
+    title: 'Your salary',
+    description: 'A salary and a start date are enough.',
+    startDateRequired: 'Choose your start date to continue.',
+  },
   overtime: {
     title: 'Overtime pay',
     description: 'Most workplaces use these multipliers. If you are not sure, leave them as they are.',
@@ -32,7 +36,7 @@ export const profile: typeof turkishProfile = {
   salaryType: 'Salary type',
   monthlyAmount: 'Monthly salary',
   salaryHints: {
-    gross: 'The amount in your contract, before deductions.',
+    gross: 'The amount before tax and SGK.',
     net: 'The fixed amount paid to you each month, without overtime and extras.',
   },
   preview: {

@@ -10,16 +10,20 @@ export const onboarding = {
   restoreBackup: 'Yedekten geri yükle',
   progress: 'Adım %{stepNumber} / %{stepCount}',
   finish: 'Kaydet ve başla',
-  salary: { title: 'Maaşın', description: 'Maaşını ve işe giriş tarihini yazman yeterli.' },
+  salary: {
+    title: 'Maaşın',
+    description: 'Maaşın ve işe giriş tarihin yeterli.',
+    startDateRequired: 'Devam etmek için işe giriş tarihini seç.',
+  },
   overtime: {
     title: 'Mesai ücretin',
     description: 'Çoğu iş yeri bu katsayıları kullanır. Emin değilsen olduğu gibi bırak.',
   },
   details: {
-    title: 'Son birkaç şey',
+    title: 'Son ayrıntılar',
     description: 'Hepsi isteğe bağlı. Sonra Ayarlar’dan da ekleyebilirsin.',
     retired: 'Emekliyim, çalışıyorum',
-    retiredHint: 'Emekliden daha az SGK primi kesilir',
+    retiredHint: 'SGK kesintin daha düşük olur',
     payslipTitle: 'Bordron varsa vergini tam hesaplayalım',
     noPayslipYet:
       'Bu yıl için henüz bordron olmadığından vergi matrahın sıfırdan başlar. Bordron gelince Ayarlar’dan eşitleyebilirsin.',
@@ -30,7 +34,7 @@ export const profile = {
   salaryType: 'Maaş türü',
   monthlyAmount: 'Aylık maaş',
   salaryHints: {
-    gross: 'Sözleşmende yazan, kesintilerden önceki tutar.',
+    gross: 'Vergi ve SGK kesilmeden önceki tutar.',
     net: 'Mesai ve ek ödemeler hariç, her ay hesabına yatan sabit tutar.',
   },
   preview: {

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ListCard } from '../../components/ListCard';
 import { Notice } from '../../components/Notice';
 import { CumulativeBaseFields } from '../../components/profile/CumulativeBaseFields';
-import { BirthDateField } from '../../components/profile/ProfileDateFields';
+import { ProfileDateField } from '../../components/profile/ProfileDateField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useSaveRecords } from '../../hooks/useSaveRecords';
@@ -65,7 +65,7 @@ export function DetailsStep(): ReactNode {
         />
       </ListCard>
       <Card>
-        <BirthDateField />
+        <ProfileDateField name="birthDate" />
       </Card>
       {ledger && range ? (
         <Card>

@@ -42,6 +42,16 @@ describe('salary step', () => {
     expect(screen.getByText('Choose a date.')).toBeOnTheScreen();
   });
 
+  test('names a missing start date in a toast, since its field can be off screen', async () => {
+    await renderApp();
+
+    await press('Get started');
+    await enterText('Monthly salary', '67500');
+    await press('Continue');
+
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/Choose your start date to continue/);
+  });
+
   test('refuses a start date more than a year ahead', async () => {
     await renderApp();
 

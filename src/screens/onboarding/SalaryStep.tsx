@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { MinWageNotice } from '../../components/profile/MinWageNotice';
 import { MissingTablesNotice } from '../../components/profile/MissingTablesNotice';
-import { EmploymentStartField } from '../../components/profile/ProfileDateFields';
+import { ProfileDateField } from '../../components/profile/ProfileDateField';
 import { SalaryFields } from '../../components/profile/SalaryFields';
 import { SalaryPreview } from '../../components/profile/SalaryPreview';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -39,7 +39,7 @@ export function SalaryStep(): ReactNode {
       <Card>
         <SalaryFields />
         {sample && <MinWageNotice input={sample.input} />}
-        <EmploymentStartField />
+        <ProfileDateField name="employmentStart" />
       </Card>
     </StepLayout>
   );

@@ -4,7 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormFields';
-import { BirthDateField, EmploymentStartField } from '../../components/profile/ProfileDateFields';
+import { ProfileDateField } from '../../components/profile/ProfileDateField';
 import { createIntegerField, createOptionalField } from '../../forms/fields';
 import { createDatesSchema } from '../../forms/profileSchemas';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -68,8 +68,8 @@ export function ProfileScreen(): ReactNode {
     <FormProvider {...form}>
       <FormScreen title={t('settings.profile.title')} onSave={save}>
         <Card>
-          <EmploymentStartField />
-          <BirthDateField />
+          <ProfileDateField name="employmentStart" />
+          <ProfileDateField name="birthDate" />
         </Card>
         <Card>
           <FormTextField

@@ -11,38 +11,27 @@ import { FormDateField } from '../FormFields';
 /** The birth date picker opens at this age, which saves most users a long scroll. */
 const INITIAL_AGE_MONTH_COUNT = 35 * 12;
 
-export function EmploymentStartField(): ReactNode {
+export function ProfileDateField({ name }: { name: keyof DateValues }): ReactNode {
   const { t } = useTranslator();
   const { control } = useFormContext<DateValues>();
   const today = useAppSelector(selectToday);
+  const pickerOptions = {
+    employmentStart: { maximumDate: getLatestStartDate(today) },
+    birthDate: {
+      maximumDate: today,
+      initialDate: shiftDateByMonths(today, -INITIAL_AGE_MONTH_COUNT),
+      isOptional: true,
+    },
+  };
   return (
     <FormDateField
       control={control}
-      name="employmentStart"
-      label={t('profile.employmentStart')}
-      hint={t('profile.employmentStartHint')}
+      name={name}
+      label={t(`profile.${name}`)}
+      hint={t(`profile.${name}Hint`)}
       minimumDate={EARLIEST_DATE}
-      maximumDate={getLatestStartDate(today)}
       startOnYearSelection
-    />
-  );
-}
-
-export function BirthDateField(): ReactNode {
-  const { t } = useTranslator();
-  const { control } = useFormContext<DateValues>();
-  const today = useAppSelector(selectToday);
-  return (
-    <FormDateField
-      control={control}
-      name="birthDate"
-      label={t('profile.birthDate')}
-      hint={t('profile.birthDateHint')}
-      initialDate={shiftDateByMonths(today, -INITIAL_AGE_MONTH_COUNT)}
-      minimumDate={EARLIEST_DATE}
-      maximumDate={today}
-      startOnYearSelection
-      isOptional
+      {...pickerOptions[name]}
     />
   );
 }
