@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { createOvertimeSchema, type OvertimeValues } from '../../forms/profileSchemas';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -10,6 +11,7 @@ import { OVERTIME_TYPES, type OvertimeType } from '../../payroll/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentMonth } from '../../store/selectors';
 import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
 import { Card } from '../Card';
 import { FormTextField } from '../FormFields';
 import { Text } from '../Text';
@@ -51,9 +53,11 @@ export function OvertimeFields({ ledger }: { ledger: Ledger }): ReactNode {
         prefix="×"
         trailing={
           hourlyGross !== undefined && (
-            <Text weight="semibold" color="orange" maxScale={1} isNumeric>
-              {hourlyGross}
-            </Text>
+            <View style={styles.hourlyGross}>
+              <Text weight="semibold" color="orange" maxScale={1} isNumeric>
+                {hourlyGross}
+              </Text>
+            </View>
           )
         }
       />
@@ -76,3 +80,9 @@ export function OvertimeFields({ ledger }: { ledger: Ledger }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Overlays the input so that its width stays constant. Android applies `selectTextOnFocus` again when a
+  // focused input is first resized, and the next key would then replace the digits typed so far.
+  hourlyGross: { position: 'absolute', right: SPACING.md, pointerEvents: 'none' },
+});
