@@ -11,6 +11,9 @@ function createScene(name, [firstDate, lastDate], finish) {
 
 export const scenes = [
   createScene('date-range', ['2027-03-03', '2027-03-16']),
+  createScene('date-range-confirmation', ['2027-03-03', '2027-03-16'], (page, { t }) =>
+    tap(page, t('dateRange.save')),
+  ),
   createScene('date-range-sick', ['2027-03-29', '2027-04-04'], (page, { t }) =>
     tap(page, t('payroll.dayStatuses.sick'), 'radio'),
   ),

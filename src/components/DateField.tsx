@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../hooks/useServices';
 import { useTranslator } from '../hooks/useTranslator';
-import type { DateKey } from '../payroll/dates';
+import { type DateKey, getWeekday } from '../payroll/dates';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
 import { SPACING } from '../theme/tokens';
-import { Field, FieldBox, type FieldProps } from './Field';
+import { Field, FIELD_BOX_HEIGHT, FieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,6 +20,8 @@ export interface DateFieldProps extends FieldProps {
   minimumDate?: DateKey;
   maximumDate?: DateKey;
   startOnYearSelection?: boolean;
+  /** Shows the weekday after the date. */
+  hasWeekday?: boolean;
   /** Adds a button that clears the date. */
   isOptional?: boolean;
 }
@@ -28,12 +30,13 @@ export function DateField({
   hint,
   error,
   initialDate,
+  hasWeekday,
   isOptional,
   ...pickerProps
 }: DateFieldProps): ReactNode {
   const { label, value, onChange } = pickerProps;
   const { DatePicker } = useServices();
-  const { t, formatDate } = useTranslator();
+  const { t, formatDate, formatWeekday } = useTranslator();
   const today = useAppSelector(selectToday);
   const valueText = value === null ? t('common.selectDate') : formatDate(value);
   return (
@@ -42,25 +45,33 @@ export function DateField({
         <View style={styles.fill}>
           <DatePicker {...pickerProps} valueText={valueText} initialDate={initialDate ?? today}>
             <FieldBox isInvalid={error !== undefined}>
-              <Text
-                variant="headline"
-                weight={value === null ? 'regular' : 'semibold'}
-                color={value === null ? 'secondary' : 'default'}
-                style={styles.fill}
-              >
-                {valueText}
-              </Text>
+              <View style={styles.texts}>
+                <Text
+                  variant="headline"
+                  weight={value === null ? 'regular' : 'semibold'}
+                  color={value === null ? 'secondary' : 'default'}
+                >
+                  {valueText}
+                </Text>
+                {hasWeekday && value !== null && (
+                  <Text variant="caption" color="secondary">
+                    {formatWeekday(getWeekday(value))}
+                  </Text>
+                )}
+              </View>
               <Icon name="calendar-outline" color="blue" />
             </FieldBox>
           </DatePicker>
         </View>
         {isOptional && value !== null && (
-          <IconButton
-            icon="close"
-            hue="gray"
-            label={t('common.clearField', { label })}
-            onPress={() => onChange(null)}
-          />
+          <View style={styles.clearButton}>
+            <IconButton
+              icon="close"
+              hue="gray"
+              label={t('common.clearField', { label })}
+              onPress={() => onChange(null)}
+            />
+          </View>
         )}
       </View>
     </Field>
@@ -70,4 +81,14 @@ export function DateField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   fill: { flex: 1 },
+  // Centred on the field's box, not on the row, which grows with the iOS wheel.
+  clearButton: { height: FIELD_BOX_HEIGHT, justifyContent: 'center' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -6,6 +6,8 @@ import { createStyles } from '../theme/theme';
 import { RADII, SPACING } from '../theme/tokens';
 import { Text } from './Text';
 
+export const FIELD_BOX_HEIGHT = 50;
+
 export interface FieldProps {
   label: string;
   hint?: string;
@@ -53,7 +55,7 @@ export function FieldBox({ isFocused, isInvalid, children }: FieldBoxProps): Rea
 const useStyles = createStyles(({ colors }) => ({
   field: { gap: 6 },
   box: {
-    minHeight: 50,
+    minHeight: FIELD_BOX_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { DateField } from '../../components/DateField';
 import { useTranslator } from '../../hooks/useTranslator';
-import { countDaysInRange, type DateKey, getWeekday, shiftDate } from '../../payroll/dates';
+import { countDaysInRange, type DateKey, shiftDate } from '../../payroll/dates';
 import type { DayRange } from '../../records/dayRangeChanges';
 import type { RangeErrors } from './validateRange';
 
@@ -15,7 +15,7 @@ interface RangeFieldsProps {
 }
 
 export function RangeFields({ range, errors, onChange }: RangeFieldsProps): ReactNode {
-  const { t, formatDayCount, formatWeekday } = useTranslator();
+  const { t, formatDayCount } = useTranslator();
   const { firstDate, lastDate } = range;
 
   function changeFirstDate(date: DateKey): void {
@@ -27,7 +27,7 @@ export function RangeFields({ range, errors, onChange }: RangeFieldsProps): Reac
       <DateField
         label={t('dateRange.firstDate')}
         value={firstDate}
-        hint={formatWeekday(getWeekday(firstDate))}
+        hasWeekday
         error={errors?.firstDate}
         onChange={(date) => changeFirstDate(date ?? firstDate)}
       />
@@ -35,7 +35,7 @@ export function RangeFields({ range, errors, onChange }: RangeFieldsProps): Reac
         label={t('dateRange.lastDate')}
         value={lastDate}
         minimumDate={firstDate}
-        hint={formatWeekday(getWeekday(lastDate))}
+        hasWeekday
         error={errors?.lastDate}
         onChange={(date) => onChange({ ...range, lastDate: date ?? lastDate })}
       />
