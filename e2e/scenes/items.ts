@@ -68,6 +68,7 @@ export const scenes = [
     (page) => page.getByTestId('toast').waitFor(),
   ),
   createScene('item-form-new', { demo: 'salaryOnly' }, ['items.add.earning']),
+  createScene('item-form-new-deduction', { demo: 'salaryOnly' }, ['items.add.deduction']),
   createScene('item-form-net', { demo: 'salaryOnly' }, ['items.add.earning'], async (page, { t }) => {
     await tap(page, t('payroll.earningCategories.bonus'), 'radio');
     await tap(page, t('payroll.amountTypes.net'), 'radio');

@@ -21,8 +21,10 @@ export interface ListRowProps {
   valueColor?: TextColor;
   /** A control or a badge at the end of the row. */
   trailing?: ReactNode;
-  /** Makes the row a button with a chevron. */
+  /** Makes the row a button. */
   onPress?: () => void;
+  /** By default a button row has one. Set to false where the row acts at once or ends in an amount column. */
+  hasChevron?: boolean;
   testID?: string;
 }
 
@@ -37,6 +39,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     valueColor,
     trailing,
     onPress,
+    hasChevron = onPress !== undefined,
     testID,
   } = props;
   const { hasLargeText } = useTheme();
@@ -68,7 +71,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         )}
       </View>
       {trailing}
-      {onPress && <Icon name="chevron-forward" size={18} />}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
   return onPress ? (

@@ -44,7 +44,7 @@ export const items: typeof turkishItems = {
     fixedMonthly: 'This number is used every month, whatever the calendar says.',
     useCalendar: 'Use the calendar (%{days})',
     workWeek: 'How many days a week do you work?',
-    workWeekHint: 'Applies to every month that is not closed.',
+    workWeekHint: 'Applies to every open month.',
   },
   scope: {
     label: 'Which months does the change apply to?',

@@ -35,13 +35,13 @@ export const items = {
   labelPlaceholder: 'Bordrodaki adı',
   dayCount: {
     label: 'Çalıştığın gün',
-    calendar: 'Takvimden sayıldı: tatil, izin, rapor ve eksik günler hariç.',
-    calendarMonthly: 'Her ay takvimden sayılır: tatil, izin, rapor ve eksik günler hariç.',
+    calendar: 'Takvimden sayıldı; tatil, izin, rapor ve eksik günler dahil değil.',
+    calendarMonthly: 'Her ay takvimden sayılır; tatil, izin, rapor ve eksik günler dahil değil.',
     fixed: 'Takvim değişse de bu sayı kullanılır.',
     fixedMonthly: 'Takvim değişse de her ay bu sayı kullanılır.',
     useCalendar: 'Takvimden say (%{days})',
     workWeek: 'Haftada kaç gün çalışıyorsun?',
-    workWeekHint: 'Kapanmamış bütün aylarda geçerli olur.',
+    workWeekHint: 'Tüm açık aylarda geçerli olur.',
   },
   scope: {
     label: 'Değişiklik hangi aylar için?',
@@ -55,14 +55,14 @@ export const items = {
   skip: 'Bu ay atla',
   skipHint: 'Diğer aylar değişmez',
   unskip: 'Bu aya geri ekle',
-  reset: 'Her ayki haline döndür',
+  reset: 'Her ayki hâline döndür',
   stop: 'Bu aydan itibaren durdur',
   stopHint: 'Önceki ve kapalı aylarda kalır',
   stopThroughHint: 'Önceki aylar ve %{month} sonrası değişmez',
   deleted: '%{name} silindi',
   skipped: '%{name}, %{month} için atlandı',
   stopped: '%{name} durduruldu',
-  wasReset: '%{name} her ayki haline döndü',
+  wasReset: '%{name} her ayki hâline döndü',
 };
 
 export const dateRange = {
@@ -76,7 +76,7 @@ export const dateRange = {
   secondDayOff: '%{weekday} kanunen iş günü sayılır ve izinden düşer',
   skippedHint: 'Hafta tatili ve resmî tatiller izinden düşmez',
   replaced: { one: '%{count} günün kaydı değişecek', other: '%{count} günün kaydı değişecek' },
-  replacedHint: 'Mesaisi silinir, notların korunur',
+  replacedHint: 'Mesailer silinir, notlar korunur',
   unknownHolidays:
     '%{year} resmî tatilleri henüz uygulamada yok; tatile denk gelen günleri sonra takvimden sil.',
   onlyDaysOff: 'Bu aralıkta yalnızca tatil günleri var; izin kullanmana gerek yok.',

@@ -40,7 +40,6 @@ export function AmountCard({ form }: { form: ItemForm }): ReactNode {
         format="amount"
         variant="title"
         label={t(hasRateChoice && draft.isDailyRate ? 'items.dailyAmount' : 'items.amount')}
-        placeholder="0"
       />
       {kind === 'earning' && (
         <View style={styles.choices}>

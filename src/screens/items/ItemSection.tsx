@@ -49,6 +49,7 @@ export function ItemSection({ month, kind, rows }: ItemSectionProps): ReactNode 
         titleColor={isSkipped ? 'secondary' : 'default'}
         subtitle={describeItemRow(translator, row, workedDayCount)}
         value={isSkipped ? undefined : formatSigned(item.amount)}
+        hasChevron={false}
         onPress={occurrence && (() => navigation.navigate('ItemForm', { month, kind, editedItem }))}
       />
     );
@@ -58,13 +59,15 @@ export function ItemSection({ month, kind, rows }: ItemSectionProps): ReactNode 
     <Section title={t(`items.sections.${kind}`)}>
       <ListCard>
         {sectionRows.map(renderRow)}
-        <ValueRow
-          testID={`items-total-${kind}`}
-          emphasis="total"
-          label={t('items.total')}
-          value={formatSigned(sumEnteredAmounts(ledger.getItems(month), kind))}
-          valueColor={KIND_HUES[kind]}
-        />
+        {sectionRows.length > 1 && (
+          <ValueRow
+            testID={`items-total-${kind}`}
+            emphasis="total"
+            label={t('items.total')}
+            value={formatSigned(sumEnteredAmounts(ledger.getItems(month), kind))}
+            valueColor={KIND_HUES[kind]}
+          />
+        )}
       </ListCard>
     </Section>
   );

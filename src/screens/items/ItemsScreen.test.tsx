@@ -30,6 +30,12 @@ test('leaves a skipped item out of the total', async () => {
   expect(screen.getByTestId('items-total-earning')).toHaveTextContent('Total+₺8,000.00');
 });
 
+test('shows no total for a single item', async () => {
+  await openItems(createRecords({ items: [createItem(1, '2027-03')] }));
+
+  expect(screen.queryByTestId('items-total-earning')).toBeNull();
+});
+
 test('shows the gross of a net earning in its row', async () => {
   await openItems(createRecords({ items: [createItem(1, '2027-03', { amountType: 'net' })] }));
 

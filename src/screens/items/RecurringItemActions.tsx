@@ -67,9 +67,12 @@ export function RecurringItemActions({
             icon="play-skip-forward"
             title={t('items.skip')}
             subtitle={t('items.skipHint')}
+            hasChevron={false}
             onPress={skipMonth}
           />
-          {isOverridden && <ListRow icon="refresh" title={t('items.reset')} onPress={resetMonth} />}
+          {isOverridden && (
+            <ListRow icon="refresh" title={t('items.reset')} hasChevron={false} onPress={resetMonth} />
+          )}
         </ListCard>
       )}
       <ListCard hue="red">
@@ -79,6 +82,7 @@ export function RecurringItemActions({
           titleColor="red"
           title={t('items.stop')}
           subtitle={stopHint}
+          hasChevron={false}
           onPress={stopItem}
         />
       </ListCard>
