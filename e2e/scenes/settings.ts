@@ -97,4 +97,9 @@ export const scenes = [
     options: RETURNING_USER,
     prepare: createPath('settings.taxBases.title', 'settings.taxBases.add'),
   },
+  {
+    name: 'settings-tax-base-december',
+    options: { ...NEW_USER, now: '2027-01-12T10:00' },
+    prepare: createPath('settings.taxBases.title', 'settings.taxBases.add', 'common.previousMonth'),
+  },
 ];

@@ -20,7 +20,7 @@ export const settings: typeof turkishSettings = {
     current: { gross: 'Your gross salary', net: 'Your net salary' },
     sinceStart: 'From your start date',
     since: 'From %{month}',
-    raisePercent: '%{percent} raise',
+    raisePercent: '%{percent}\u00A0raise',
     history: 'Salary history',
     historyHint: 'Each month uses the salary in force at the time. Tap an entry to correct it.',
     change: 'Change salary',
@@ -29,8 +29,8 @@ export const settings: typeof turkishSettings = {
     deleted: 'Salary entry deleted',
     reason: 'Reason for the change',
     reasons: {
-      raise: { label: 'I got a raise', detail: 'Starts in the month you choose; earlier ones stay' },
-      correction: { label: 'I entered it wrong', detail: 'Corrects your current salary from when it began' },
+      raise: { label: 'I got a raise', detail: 'Earlier months stay the same' },
+      correction: { label: 'I entered it wrong', detail: 'Corrects this salary from its start' },
     },
     effectiveMonth: 'First month it applies',
     replacesEntry: 'This month already has a salary entry, which this one replaces.',
@@ -59,7 +59,7 @@ export const settings: typeof turkishSettings = {
     count: { one: 'Matched to %{count} payslip', other: 'Matched to %{count} payslips' },
     emptyTitle: 'Make your tax match your payslip',
     explanation:
-      'Your tax bracket depends on what you have earned since January. Months without entries use your salary alone, so if you had overtime or bonuses in them, add the cumulative base from a payslip.',
+      'Your tax bracket depends on what you have earned since January. If you had overtime or bonuses that are not logged here, add the cumulative base from a payslip.',
     listTitle: 'Entered from payslips',
     listHint: 'Each amount replaces our calculation, and the later months of that year continue from it.',
     add: 'Add tax base',

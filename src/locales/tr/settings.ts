@@ -18,7 +18,7 @@ export const settings = {
     current: { gross: 'Brüt maaşın', net: 'Net maaşın' },
     sinceStart: 'İşe girişten itibaren',
     since: '%{month} itibarıyla',
-    raisePercent: '%{percent} zam',
+    raisePercent: '%{percent}\u00A0zam',
     history: 'Maaş geçmişi',
     historyHint: 'Her ay, o ayda geçerli olan maaşla hesaplanır. Düzeltmek için bir kayda dokun.',
     change: 'Maaşı değiştir',
@@ -27,8 +27,8 @@ export const settings = {
     deleted: 'Maaş kaydı silindi',
     reason: 'Değişikliğin nedeni',
     reasons: {
-      raise: { label: 'Zam aldım', detail: 'Seçtiğin aydan başlar; öncesi değişmez' },
-      correction: { label: 'Yanlış girmişim', detail: 'Şu anki maaşını, başladığı aydan itibaren düzeltir' },
+      raise: { label: 'Zam aldım', detail: 'Önceki aylar değişmez' },
+      correction: { label: 'Yanlış girmişim', detail: 'Şu anki maaşın baştan düzeltilir' },
     },
     effectiveMonth: 'Geçerli olduğu ilk ay',
     replacesEntry: 'Bu ay için bir maaş kaydın var; yenisi onun yerini alır.',
@@ -57,7 +57,7 @@ export const settings = {
     count: { one: '%{count} bordroyla eşitlendi', other: '%{count} bordroyla eşitlendi' },
     emptyTitle: 'Vergin bordronla tutsun',
     explanation:
-      'Vergi dilimin yıl başından beri kazandığına bağlı. Kayıt girmediğin ayları yalnızca maaşınla sayıyoruz; o aylarda mesai ya da prim aldıysan bordrondaki kümülatif matrahı ekle.',
+      'Vergi dilimin yıl başından beri kazandığına bağlı. Buraya girmediğin mesai ya da primin varsa bordrondaki kümülatif matrahı ekle.',
     listTitle: 'Bordrodan girdiklerin',
     listHint: 'Her tutar bizim hesabımızın yerini alır; o yılın sonraki ayları bu tutardan devam eder.',
     add: 'Matrah ekle',

@@ -19,7 +19,7 @@ export const workplaceRules = {
     title: 'Hafta tatili',
     question: 'Hafta tatilin hangi gün?',
     explanation:
-      'O gün yaptığın mesai hafta tatili mesaisi olarak seçili gelir. İzne çıktığında o gün izninden düşmez.',
+      'O gün çalışırsan mesai türü “Hafta tatili” olarak seçili gelir. İzne çıktığında o gün izninden düşmez.',
     scenario: 'Örnek: hafta tatilinde 7,5 saat çalışırsan',
   },
   weeklyWorkDayCount: {
@@ -57,7 +57,7 @@ export const workplaceRules = {
     title: 'Net maaşta mesai',
     question: 'Mesai ve eksik gün hangi tutardan hesaplanıyor?',
     explanation:
-      'Yalnızca maaşın net olarak anlaşıldıysa fark eder. Bazı iş yerleri saat ücretini maaşın brüt karşılığından bulur, bazıları netinden bulup vergisini üstlenir.',
+      'Yalnızca net maaşla anlaştıysan fark eder. Bazı iş yerleri saat ücretini maaşın brüt karşılığından bulur, bazıları netinden bulup vergisini üstlenir.',
     scenario: 'Örnek: net maaşla 10 saat mesai yaparsan',
     values: { gross: 'Brüt karşılığından', net: 'Net maaşımdan' },
   },
@@ -81,7 +81,7 @@ export const workplaceRules = {
     title: 'Engellilik indirimi',
     question: 'Engellilik vergi indirimin var mı?',
     explanation:
-      'Vergi dairesinden indirim yazın varsa, derecene göre belirlenen tutar her ay vergi matrahından düşülür.',
+      'Vergi dairesinden indirim belgen varsa, derecene göre belirlenen tutar her ay vergi matrahından düşülür.',
     scenario: FULL_MONTH_SCENARIO,
     values: {
       none: 'Yok',

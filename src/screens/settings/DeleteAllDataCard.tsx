@@ -4,6 +4,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/toast';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useHaptics } from '../../hooks/useHaptics';
 import { useTranslator } from '../../hooks/useTranslator';
 import { deleteAllData } from '../../store/deleteAllData';
 import { useAppDispatch } from '../../store/hooks';
@@ -11,6 +12,7 @@ import { useAppDispatch } from '../../store/hooks';
 export function DeleteAllDataCard(): ReactNode {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const playHaptic = useHaptics();
   const { t } = useTranslator();
 
   async function confirmAndDelete(): Promise<void> {
@@ -25,8 +27,10 @@ export function DeleteAllDataCard(): ReactNode {
     }
     try {
       await dispatch(deleteAllData());
+      playHaptic('success');
       showToast({ type: 'success', message: t('settings.deleteAll.done') });
     } catch {
+      playHaptic('error');
       showToast({ type: 'error', message: t('settings.deleteAll.failed') });
     }
   }
@@ -39,6 +43,7 @@ export function DeleteAllDataCard(): ReactNode {
         titleColor="red"
         title={t('settings.deleteAll.title')}
         subtitle={t('settings.deleteAll.subtitle')}
+        hasChevron={false}
         onPress={confirmAndDelete}
       />
     </ListCard>

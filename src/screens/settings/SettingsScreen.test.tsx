@@ -97,6 +97,12 @@ describe('delete all data', () => {
     expect(services.files.contentByUri.size).toBe(0);
   });
 
+  test('confirms the deletion with a haptic effect', async () => {
+    const { services } = await openSettings([/^Delete all data/]);
+
+    expect(services.haptics.play).toHaveBeenLastCalledWith('success');
+  });
+
   test('keeps the entitlement', async () => {
     await openSettings([/^Delete all data/], { pro: true });
 

@@ -10,7 +10,7 @@ import { ListCard } from '../../../components/ListCard';
 import { MissingTablesNotice } from '../../../components/profile/MissingTablesNotice';
 import { Section } from '../../../components/Section';
 import { ValueRow } from '../../../components/ValueRow';
-import { createDecimalField } from '../../../forms/fields';
+import { createDecimalField, createOptionalField } from '../../../forms/fields';
 import { useLedger } from '../../../hooks/useLedger';
 import { useSaveAndClose } from '../../../hooks/useSaveAndClose';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -37,7 +37,9 @@ export function PensionRateScreen(): ReactNode {
   const month = useEmployedMonth();
   const formatRateInput = (rate: number): string => formatNumber(convertRateToPercent(rate));
   const schema = z.object({
-    pensionRate: createDecimalField(translator, PERCENT_LIMITS).transform(convertPercentToRate),
+    pensionRate: createOptionalField(createDecimalField(translator, PERCENT_LIMITS)).transform((percent) =>
+      convertPercentToRate(percent ?? 0),
+    ),
   });
   const { control, formState, handleSubmit, setValue } = useForm({
     mode: 'onChange',

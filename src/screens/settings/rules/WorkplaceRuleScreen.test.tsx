@@ -61,6 +61,15 @@ test('saves a typed pension rate as a fraction', async () => {
   expect((await app.readRecords()).profile.pensionRate).toBe(0.041);
 });
 
+test('reads an empty pension rate as zero', async () => {
+  const app = await openRule(/^Pension/, { records: createRecords({ profile: { pensionRate: 0.03 } }) });
+
+  await enterText('Contribution rate', '');
+  await press('Save');
+
+  expect((await app.readRecords()).profile.pensionRate).toBe(0);
+});
+
 test('shows the contribution of a typed pension rate', async () => {
   await openRule(/^Pension/);
 

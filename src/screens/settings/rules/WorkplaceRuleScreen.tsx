@@ -59,13 +59,13 @@ export function WorkplaceRuleScreen({ route }: ScreenProps<'WorkplaceRule'>): Re
     >
       <RuleExplanation name={name} icon={icon} hue={hue} />
       {firstExample === undefined && <MissingTablesNotice month={month} />}
-      {firstExample !== undefined && hasSharedExample && (
-        <Notice hue="green" icon="trending-up" title={firstExample} message={scenario} />
-      )}
       {firstExample === undefined || hasSharedExample ? (
         radioList
       ) : (
         <Section title={scenario}>{radioList}</Section>
+      )}
+      {firstExample !== undefined && hasSharedExample && (
+        <Notice hue="green" icon="trending-up" title={firstExample} message={scenario} />
       )}
       <ClosedMonthsNotice />
     </FormScreen>

@@ -76,7 +76,7 @@ export function SalaryFormScreen({ route }: ScreenProps<'SalaryForm'>): ReactNod
           isHistoryEntry &&
           replacedMonth !== null && (
             <IconButton
-              icon="trash"
+              icon="trash-outline"
               hue="red"
               label={t('settings.salary.delete')}
               onPress={() => deleteEntry(replacedMonth)}

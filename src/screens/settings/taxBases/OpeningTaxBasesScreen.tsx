@@ -46,7 +46,7 @@ export function OpeningTaxBasesScreen({ navigation }: ScreenProps<'OpeningTaxBas
         subtitle={t(month < hireMonth ? 'settings.taxBases.unused' : 'settings.taxBases.source', parameters)}
         trailing={
           <IconButton
-            icon="trash"
+            icon="trash-outline"
             hue="red"
             size={34}
             label={t('settings.taxBases.delete', parameters)}
