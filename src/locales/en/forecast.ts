@@ -2,7 +2,7 @@ import type { forecast as turkishForecast } from '../tr/forecast';
 
 export const forecast: typeof turkishForecast = {
   title: 'Forecast',
-  total: { one: 'Take-home next month', other: 'Take-home over %{count} months' },
+  total: { one: 'Take-home next month', other: '%{count}-month take-home' },
   monthCount: '%{count} mo',
   fewerMonths: 'One month fewer',
   moreMonths: 'One month more',
@@ -28,13 +28,13 @@ export const forecast: typeof turkishForecast = {
   },
   table: 'Month by month',
   gross: 'Gross %{amount}',
-  withTables: 'On %{year} tables',
+  withTables: 'On\u00A0%{year}\u00A0tables',
   substituteTables:
     'Later tax brackets and minimum wages are not available yet; the labelled months use the %{year} tables.',
   netContract: 'Your salary is net, so a higher bracket affects only overtime and gross extras.',
   averages: 'Monthly averages used',
   averagedMonths: 'From your closed months: %{months}.',
-  appliedAsIs: 'Scheduled raises, monthly items and entries logged ahead apply as they are.',
+  appliedAsIs: 'Scheduled raises, recurring items and entries logged ahead apply as they are.',
   extras: 'One-off extras',
   noHistoryMessage:
     'No month is closed yet, so the forecast uses your salary alone. As you close months, your average overtime and extras are added.',
@@ -42,12 +42,12 @@ export const forecast: typeof turkishForecast = {
     open: 'Try a raise or overtime',
     title: 'What if?',
     notSaved: 'Nothing here is saved.',
-    close: 'Stop trying',
+    close: 'Close the scenario',
     raise: 'Raise',
     raiseHint: 'New salary: %{amount}',
     raiseMonth: 'Starting in',
     overtime: 'Overtime hours a month',
-    difference: { one: 'Difference next month', other: 'Difference over %{count} months' },
-    invalid: 'Correct the marked field to see the difference.',
+    difference: { one: 'Change next month', other: '%{count}-month change' },
+    invalid: 'Correct the marked field.',
   },
 };

@@ -8,7 +8,7 @@ export const monthResult: typeof turkishMonthResult = {
   finish: 'Finish',
   finished: '%{month} is closed',
   done: 'Done',
-  closedTitle: 'This month is closed',
+  closedTitle: 'Month closed',
   closedHint: 'Its entries are locked.',
   proTitle: 'Is your payslip right?',
   proHint: 'Compare it line by line',

@@ -19,7 +19,7 @@ export const reference: typeof turkishReference = {
     plannedHint: 'Counted as used',
     carriedOver: 'Carried over',
     carriedOverHint: 'From earlier years',
-    available: 'With carried-over days',
+    available: 'Total available',
     nextAnniversary: 'Next anniversary',
     overdrawn:
       'You logged %{days} more than your entitlement. If you have leave from earlier years, add it as carried over.',
@@ -28,12 +28,12 @@ export const reference: typeof turkishReference = {
     tierFrom: '%{min} years or more',
     ownTier: { one: 'You have %{count} year', other: 'You have %{count} years' },
     rules:
-      'It is at least 20 days at age 18 or under, and at 50 or over. Weekly rest days and public holidays use no leave.',
+      'Workers aged 18 or under, or 50 or over, get at least 20 days. Weekly rest days and public holidays do not count as leave.',
     source: 'Labour Law 4857, Articles 53 and 56.',
   },
   tax: {
-    cumulativeBase: 'Cumulative base at the end of %{month}',
-    untilNextBracket: '%{amount} below the next bracket',
+    cumulativeBase: 'Cumulative base, end of %{month}',
+    untilNextBracket: '%{amount} to next bracket',
     topBracket: 'You are in the top bracket',
     ownDegree: 'Your allowance',
     brackets: 'Income tax brackets',

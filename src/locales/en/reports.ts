@@ -14,8 +14,8 @@ export const reports: typeof turkishReports = {
   total: 'Total',
   estimateNote: 'Estimated months have no entries, so they use your salary and recurring items.',
   breakdown: 'From gross to net',
-  forecast: { title: 'Forecast', hint: 'The next 12 months' },
-  severance: { title: 'Severance & notice', hint: 'If you left today' },
+  forecast: { title: 'Forecast', hint: 'Next 12 months' },
+  severance: { title: 'Severance', hint: 'If you left today' },
   overtime: {
     title: 'Yearly overtime',
     remaining: '%{hours} left before the legal limit.',

@@ -46,6 +46,6 @@ export const forecast = {
     raiseMonth: 'Zam ayı',
     overtime: 'Aylık mesai saati',
     difference: { one: 'Gelecek ay fark', other: '%{count} ayda fark' },
-    invalid: 'Farkı görmek için işaretli alanı düzelt.',
+    invalid: 'İşaretli alanı düzelt.',
   },
 };

@@ -108,7 +108,7 @@ test('returns to the saved salary when the scenario is closed', async () => {
   await openScenario();
   await enterText('Raise', '20');
 
-  await press('Stop trying');
+  await press('Close the scenario');
 
   expect(getRow('2027-04').getByText('Gross ₺67,500')).toBeOnTheScreen();
 });
