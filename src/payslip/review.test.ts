@@ -1,4 +1,4 @@
-import { EMPTY_PAYSLIP, resolveMappedValue } from './review';
+import { createConfirmedPayslip, EMPTY_PAYSLIP, resolveMappedValue } from './review';
 
 const PAYSLIP = { ...EMPTY_PAYSLIP, lines: { overtimeTotal: { amount: 500, isUncertain: false } } };
 const createLine = (amount) => ({ label: 'Gece', normalizedLabel: 'gece', amount });
@@ -19,4 +19,12 @@ test('flags a part that is added to a parsed amount', () => {
 
 test('restores the parsed value when no line is mapped', () => {
   expect(resolveMappedValue(PAYSLIP, 'overtimeTotal', [])).toBe(PAYSLIP.lines.overtimeTotal);
+});
+
+test('reopens saved contributions as a merged SGK share', () => {
+  const payslip = createConfirmedPayslip([
+    { key: 'contributionTotal', appValue: 900, slipValue: 960, diff: 60 },
+  ]);
+
+  expect(payslip).toMatchObject({ lines: { sgkWorker: { amount: 960 } }, isUnemploymentMerged: true });
 });

@@ -1,3 +1,5 @@
+import { listPrintedLines } from './comparison';
+import type { ComparisonLine } from './comparisonRecord';
 import type { ParsedPayslip, ParsedValue, PayslipLineKey, UnmatchedLine } from './types';
 
 /** The lines that a payslip may print in several parts. */
@@ -10,6 +12,20 @@ export const EMPTY_PAYSLIP: ParsedPayslip = {
   unmatchedLines: [],
   isUnemploymentMerged: false,
 };
+
+/** Returns the payslip amounts of a saved check, for the review form. */
+export function createConfirmedPayslip(comparisonLines: ComparisonLine[]): ParsedPayslip {
+  const printedLines = listPrintedLines(comparisonLines);
+  const lineEntries = printedLines.map(({ key, slipValue }): [PayslipLineKey, ParsedValue] => [
+    key === 'contributionTotal' ? 'sgkWorker' : key,
+    { amount: slipValue, isUncertain: false },
+  ]);
+  return {
+    ...EMPTY_PAYSLIP,
+    lines: Object.fromEntries(lineEntries),
+    isUnemploymentMerged: printedLines.some(({ key }) => key === 'contributionTotal'),
+  };
+}
 
 /** Only the net pay can be negative, when the deductions exceed the earnings. */
 export function isSignedLine(key: PayslipLineKey): boolean {

@@ -5,7 +5,7 @@ export const payslip = {
   start: {
     heading: 'Bordron doğru mu?',
     intro: 'Bordronu kendi kayıtlarınla satır satır karşılaştır; fark varsa nedenini gör.',
-    privacy: 'Bordro bu telefonda okunur ve saklanmaz.',
+    privacy: 'Bu telefonda okunur, saklanmaz.',
     camera: 'Fotoğraf çek',
     cameraDetail: 'Kâğıt bordro için',
     library: 'Galeriden seç',
@@ -16,8 +16,8 @@ export const payslip = {
     manualDetail: 'Tutarları kendin yaz',
     openFailed: 'Açılamadı. Tekrar dene ya da başka bir yol seç.',
     cameraDeniedTitle: 'Kamera izni kapalı',
-    cameraDenied: 'Galeriden fotoğraf ya da PDF seçebilirsin. Kamerayı kullanmak için Ayarlar’dan izin ver.',
-    openSettings: 'Ayarlar’ı aç',
+    cameraDenied: 'Galeriden fotoğraf ya da PDF seçebilirsin. Kamera için telefonunun ayarlarından izin ver.',
+    openSettings: 'Telefon ayarlarını aç',
     saved: 'Kayıtlı kontroller',
     savedEmptyTitle: 'Henüz kayıtlı kontrol yok',
     savedEmpty: 'Kaydettiğinde yalnızca tutarlar saklanır.',
@@ -32,7 +32,7 @@ export const payslip = {
     mappingsForgotten: 'Satır eşleştirmeleri silindi',
   },
   camera: {
-    guide: 'Bordroyu çerçeveye sığdır, telefonu düz tut.',
+    guide: 'Bordroyu çerçeveye sığdır, düz çek.',
     check: 'Rakamlar net okunuyor mu?',
     shutter: 'Fotoğrafı çek',
     torchOn: 'Feneri aç',
@@ -59,6 +59,7 @@ export const payslip = {
     chooseTitle: 'Dosyada birden fazla bordro var. Hangisi kontrol edilsin?',
     unknownPeriod: 'Dönemi okunamadı',
     pages: 'Sayfa %{pages}',
+    chooseFile: 'Yeniden dosya seç',
     chooseAnother: 'Başka bir yol seç',
     errors: {
       noText: {
@@ -67,7 +68,7 @@ export const payslip = {
       },
       tooManyPages: {
         title: 'PDF 5 sayfadan uzun',
-        message: 'Yalnızca bordronun olduğu sayfaları ayrı bir PDF yap ya da ekran görüntüsünü seç.',
+        message: 'Bordro sayfalarını ayrı bir PDF olarak kaydet ya da ekran görüntüsünü seç.',
       },
       fileTooLarge: {
         title: 'Dosya 20 MB’tan büyük',
@@ -86,8 +87,7 @@ export const payslip = {
   review: {
     title: 'Bordro satırları',
     intro: 'Okunan tutarlara göz at; yanlış olanı düzelt.',
-    manualIntro:
-      'Bordronda gördüğün tutarları yaz; olmayan satırı boş bırak. Ne kadar çok satır girersen sonuç o kadar kesin olur.',
+    manualIntro: 'Bordrondaki tutarları yaz, olmayanı boş bırak. Satır arttıkça sonuç kesinleşir.',
     absent: 'Yok',
     uncertainTitle: { one: '%{count} tutar onayını bekliyor', other: '%{count} tutar onayını bekliyor' },
     uncertainMessage: 'Bordrona bakıp onayla ya da düzelt. Onaylamadığın tutar karşılaştırılmaz.',
@@ -100,6 +100,7 @@ export const payslip = {
       cumulativeBaseEnd: 'Bu ay dahil',
       afterExemption: 'İstisnadan sonra',
       otherDeductions: 'Avans, icra, BES…',
+      net: 'Net ödenen',
     },
     otherMonthTitle: 'Bu bordro %{month} dönemine ait',
     otherMonth: 'Şu an %{month} kayıtlarınla karşılaştırılıyor.',
@@ -125,11 +126,14 @@ export const payslip = {
     slip: 'Bordro',
     lineMatches: 'Tutuyor',
     origin: 'Farkın kaynağı',
-    absentLines: 'Bordroda olmayan ya da onaylanmayan satırlar: %{lines}.',
-    tolerance:
-      'Eksi fark, bordrodaki tutarın daha düşük olduğunu gösterir. 1 liraya kadar farklar yuvarlama sayılır. Sonuç bilgi amaçlıdır.',
+    edit: 'Tutarları düzenle',
+    checkAgain: 'Düzenleyip yeniden kontrol et',
+    absentLines: 'Karşılaştırılmayanlar: %{lines}.',
+    absentLineCount: 'Boş ya da onaylanmamış %{lineCount} satır karşılaştırılmadı.',
+    sign: 'Eksi fark, bordroda daha az yazdığını gösterir.',
+    tolerance: '1 liraya kadar farklar yuvarlama sayılır. Sonuç bilgi amaçlıdır.',
     othersFollow: 'Diğer farklar bundan kaynaklanıyor.',
-    inferred: 'Bu yalnızca toplamlardan çıkarıldı; daha fazla satır girersen kesinleşir.',
+    inferred: 'Bu, toplamlara dayanan bir tahmin; daha fazla satır girersen kesinleşir.',
     enterCumulativeBase: 'Emin olmak için bordrodaki kümülatif matrahı da gir.',
     alternatives: {
       one: 'Aynı tutarı veren %{count} açıklama daha',
@@ -144,7 +148,7 @@ export const payslip = {
     adopted: 'Ayar güncellendi, ay yeniden hesaplandı',
     splitTitle: 'Toplam aynı, dağılım farklı',
     split: 'Bordro, kazancını satırlara farklı dağıtmış. Eline geçen tutar bundan etkilenmiyor.',
-    inconsistentTitle: 'Bordro kendi brütüyle tutmuyor olabilir',
+    inconsistentTitle: 'Bordroda hesap hatası olabilir',
     inconsistentLine: '%{line}: bordronun kendi tutarlarına göre %{expected} olmalı, %{printed} yazıyor.',
     inconsistentNote: 'Uygulamada kayıtlı olmayan bir istisna ya da indirim de buna yol açabilir.',
     unexplainedTitle: 'Farkın nedeni bulunamadı',
@@ -182,7 +186,7 @@ export const payslip = {
     salaryDetail: 'Kayıtlı maaş %{app}; bordrodaki tutarlar %{slip} ile çıkıyor.',
     salaryAmounts: { gross: 'brüt %{amount}', net: 'net %{amount}' },
     missingItem: '%{item} bordroda görünmüyor',
-    missingItemDetail: '%{amount} tutarındaki bu kalem kayıtlardan çıkarılınca hesap bordroyla tutuyor.',
+    missingItemDetail: 'Bordrodaki tutar, kayıtlı %{amount} tutarındaki bu kalem olmadan çıkıyor.',
     itemTaxed: '%{item} bordroda vergiye tabi tutulmuş olabilir',
     itemUntaxed: '%{item} bordroda vergiden muaf tutulmuş olabilir',
     itemTaxationDetail: '%{amount} tutarındaki bu kalem kayıtlarda farklı işaretlenmiş.',
@@ -203,7 +207,7 @@ export const payslip = {
     exemptionDetail: 'Bordrodaki vergi, %{month} ayının asgari ücret istisnasıyla çıkıyor.',
     noExemption: 'Asgari ücret istisnası uygulanmamış olabilir',
     noExemptionDetail: 'Bordrodaki vergiler istisnasız hesapla çıkıyor. İkinci bir işte bu olağandır.',
-    ruleDetail: 'Uygulamadaki ayar farklı; bu kuralla hesap bordroyla tutuyor.',
+    ruleDetail: 'Uygulamadaki ayar farklı; bordrodaki tutar bu kuralla çıkıyor.',
     rules: {
       sickPayMode: {
         unpaid: 'Raporlu günler ödenmiyor olabilir',

@@ -13,6 +13,9 @@ import { exceedsTolerance, listPrintedLines, type PrintedLine } from '../../../p
 import { createStyles } from '../../../theme/theme';
 import { RADII, SPACING } from '../../../theme/tokens';
 
+/** More uncompared lines than this are counted rather than named. */
+const MAX_NAMED_LINE_COUNT = 4;
+
 function ComparisonRow({ line, isOrigin }: { line: PrintedLine; isOrigin: boolean }): ReactNode {
   const styles = useStyles();
   const translator = useTranslator();
@@ -61,7 +64,14 @@ function ComparisonRow({ line, isOrigin }: { line: PrintedLine; isOrigin: boolea
   );
 }
 
-export function ComparisonTable({ check }: { check: PayslipCheck }): ReactNode {
+/** `children` are shown between the table and its footnote. */
+export function ComparisonTable({
+  check,
+  children,
+}: {
+  check: PayslipCheck;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const translator = useTranslator();
   const { t } = translator;
@@ -69,20 +79,23 @@ export function ComparisonTable({ check }: { check: PayslipCheck }): ReactNode {
   const absentKeys = check.lines
     .filter(({ key, slipValue, appValue }) => slipValue === null && appValue !== 0 && key !== 'absenceCut')
     .map(({ key }) => key);
-  const absentNotes =
-    absentKeys.length === 0
-      ? []
-      : [t('payslip.result.absentLines', { lines: describeLineKeys(translator, absentKeys) })];
+  const absentNote =
+    absentKeys.length > MAX_NAMED_LINE_COUNT
+      ? t('payslip.result.absentLineCount', { lineCount: absentKeys.length })
+      : t('payslip.result.absentLines', { lines: describeLineKeys(translator, absentKeys) });
+  const notes = [
+    absentKeys.length > 0 && absentNote,
+    check.verdict.kind !== 'matches' && t('payslip.result.sign'),
+    t('payslip.result.tolerance'),
+  ];
   return (
-    <Section
-      title={t('payslip.result.lines')}
-      footnote={[...absentNotes, t('payslip.result.tolerance')].join('\n\n')}
-    >
+    <Section title={t('payslip.result.lines')} footnote={notes.filter(Boolean).join(' ')}>
       <Card style={styles.card}>
         {listPrintedLines(check.lines).map((line) => (
           <ComparisonRow key={line.key} line={line} isOrigin={check.originKeys.includes(line.key)} />
         ))}
       </Card>
+      {children}
     </Section>
   );
 }

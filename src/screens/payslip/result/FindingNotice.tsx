@@ -100,7 +100,7 @@ export function FindingNotice({ finding, month, explainsOtherLines }: FindingNot
         <Touchable
           aria-expanded={showsAlternatives}
           onPress={() => setShowsAlternatives(!showsAlternatives)}
-          style={styles.disclosure}
+          style={[styles.disclosure, !showsAlternatives && styles.collapsed]}
         >
           <Text variant="caption" weight="semibold" color="blue" style={styles.disclosureText}>
             {t('payslip.result.alternatives', { count: alternatives.length })}
@@ -124,6 +124,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  // The target's height already leaves space below the text.
+  collapsed: { marginBottom: -SPACING.md },
   disclosureText: { flex: 1 },
   alternative: { gap: 2, paddingVertical: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.separator },
   button: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACING.xs },

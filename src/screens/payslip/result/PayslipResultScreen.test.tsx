@@ -129,6 +129,24 @@ test('reopens a check as saved when its month cannot be calculated', async () =>
   expect(await screen.findByTestId('payslip-verdict-amount')).toHaveTextContent('₺100.00');
 });
 
+test('returns to the typed amounts to edit them', async () => {
+  await openPayslipCheck();
+  await compareTypedLines({ 'Net take-home': '54868' });
+
+  await press('Edit the amounts');
+
+  expect(await screen.findByLabelText('Net take-home')).toHaveDisplayValue('54868');
+});
+
+test('starts a new check from the amounts of a saved one', async () => {
+  await openPayslipCheck({ records: createSavedRecords('2027-03', 5_610_256) });
+  await press(/^March 2027/);
+
+  await press('Edit as a new check');
+
+  expect(await screen.findByLabelText('Net take-home')).toHaveDisplayValue('56,102.56');
+});
+
 test('deletes a saved check', async () => {
   const app = await openPayslipCheck({ records: createSavedRecords('2027-03', 5_610_256) });
   await press(/^March 2027/);

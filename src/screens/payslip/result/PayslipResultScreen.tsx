@@ -27,6 +27,7 @@ export function PayslipResultScreen({ navigation, route }: ScreenProps<'PayslipR
     <ResultView
       month={month}
       lines={lines}
+      editAction={{ label: t('payslip.result.edit'), onPress: navigation.goBack }}
       action={<Button label={t('common.save')} onPress={saveAndReturn} />}
     />
   );

@@ -7,11 +7,12 @@ import { useSaveAndClose } from '../../../hooks/useSaveAndClose';
 import { useTranslator } from '../../../hooks/useTranslator';
 import type { ScreenProps } from '../../../navigation/routes';
 import { isOutdated } from '../../../payslip/comparison';
+import { createConfirmedPayslip } from '../../../payslip/review';
 import { deleteComparison } from '../../../records/payslipChanges';
 import { ResultView } from './ResultView';
 
-export function PayslipSavedScreen({ route }: ScreenProps<'PayslipSaved'>): ReactNode {
-  const { id, month, lines } = route.params.comparison;
+export function PayslipSavedScreen({ navigation, route }: ScreenProps<'PayslipSaved'>): ReactNode {
+  const { id, month, source, lines } = route.params.comparison;
   const { t } = useTranslator();
   const calculation = useLedger().findCalculation(month);
   const confirm = useConfirm();
@@ -22,6 +23,10 @@ export function PayslipSavedScreen({ route }: ScreenProps<'PayslipSaved'>): Reac
       return t('payslip.result.asSaved');
     }
     return isOutdated(lines, calculation) ? t('payslip.result.changedSince') : undefined;
+  }
+
+  function checkAgain(): void {
+    navigation.navigate('PayslipReview', { month, source, payslip: createConfirmedPayslip(lines) });
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -41,6 +46,7 @@ export function PayslipSavedScreen({ route }: ScreenProps<'PayslipSaved'>): Reac
       month={month}
       lines={lines}
       note={getNote()}
+      editAction={calculation && { label: t('payslip.result.checkAgain'), onPress: checkAgain }}
       action={
         <Button
           variant="tinted"

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -25,9 +25,11 @@ interface ResultViewProps {
   note?: string;
   /** The button beside Share. */
   action: ReactNode;
+  /** Leads to the payslip's amounts, to correct them or add more. */
+  editAction?: { label: string; onPress: () => void };
 }
 
-export function ResultView({ month, lines, note, action }: ResultViewProps): ReactNode {
+export function ResultView({ month, lines, note, action, editAction }: ResultViewProps): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
   const { exporter } = useServices();
@@ -37,6 +39,8 @@ export function ResultView({ month, lines, note, action }: ResultViewProps): Rea
     () => (calculation ? checkPayslip(calculation, getSlipAmounts(lines)) : createUnexplainedCheck(lines)),
     [calculation, lines],
   );
+  // The table is most of the screen's views, so it renders after the verdict is painted.
+  const showsTable = useDeferredValue(true, false);
 
   async function shareSummary(): Promise<void> {
     setIsSharing(true);
@@ -72,7 +76,11 @@ export function ResultView({ month, lines, note, action }: ResultViewProps): Rea
       {calculation?.state === 'estimated' && check.verdict.kind !== 'matches' && (
         <Notice hue="blue" message={t('payslip.result.noEntries')} />
       )}
-      <ComparisonTable check={check} />
+      {showsTable && (
+        <ComparisonTable check={check}>
+          {editAction && <Button variant="plain" isCompact icon="create-outline" {...editAction} />}
+        </ComparisonTable>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, type ReactNode, useState } from 'react';
+import { type RefCallBack, useController } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
@@ -7,6 +7,8 @@ import { Button } from '../../../components/Button';
 import { FieldBox } from '../../../components/Field';
 import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
+import { useErrorAnnouncement } from '../../../hooks/useErrorAnnouncement';
+import { useHaptics } from '../../../hooks/useHaptics';
 import { useTranslator } from '../../../hooks/useTranslator';
 import type { TranslationKey } from '../../../locales/translator';
 import { isSignedLine } from '../../../payslip/review';
@@ -21,30 +23,41 @@ const HINT_KEYS: Partial<Record<PayslipLineKey, TranslationKey>> = {
   incomeTax: 'payslip.review.hints.afterExemption',
   stampDuty: 'payslip.review.hints.afterExemption',
   otherDeductions: 'payslip.review.hints.otherDeductions',
+  net: 'payslip.review.hints.net',
 };
 
 /** The decimal pad has no minus key on either platform. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-interface LineFieldProps {
+interface LineInputProps {
   lineKey: PayslipLineKey;
   label: string;
-  review: ReviewForm;
+  value: string;
+  error?: string;
+  isUncertain: boolean;
+  inputRef: RefCallBack;
+  onChange: (text: string) => void;
+  onConfirm: (lineKey: PayslipLineKey) => void;
 }
 
-/** An amount field beside its label, so that a whole payslip can be checked at a glance. */
-export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode {
+/** Memoized, because submitting the form renders the controller of every field again. */
+const LineInput = memo(function LineInput(props: LineInputProps): ReactNode {
+  const { lineKey, label, value, error, isUncertain, inputRef, onChange, onConfirm } = props;
   const styles = useStyles();
   const { t } = useTranslator();
-  const { field, fieldState } = useController({ control: review.form.control, name: lineKey });
-  const { ref, value, onChange } = field;
+  const playHaptic = useHaptics();
   const [isFocused, setIsFocused] = useState(false);
   const hintKey = HINT_KEYS[lineKey];
-  const error = fieldState.error?.message;
+  useErrorAnnouncement(error);
 
   function changeText(text: string): void {
     onChange(text);
-    review.confirmLine(lineKey);
+    onConfirm(lineKey);
+  }
+
+  function confirmAmount(): void {
+    playHaptic('selection');
+    onConfirm(lineKey);
   }
 
   return (
@@ -64,7 +77,7 @@ export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode
               ₺
             </Text>
             <TextInput
-              ref={ref}
+              ref={inputRef}
               aria-label={label}
               variant="body"
               keyboardType={isSignedLine(lineKey) ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
@@ -85,7 +98,7 @@ export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode
           {error}
         </Text>
       )}
-      {review.uncertainKeys.includes(lineKey) && (
+      {isUncertain && (
         <View style={styles.confirmation}>
           <Badge color="orange" icon="help-circle" label={t('payslip.review.uncertain')} />
           <Button
@@ -94,11 +107,35 @@ export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode
             icon="checkmark"
             label={t('payslip.review.confirm')}
             accessibilityLabel={t('payslip.review.confirmLine', { line: label })}
-            onPress={() => review.confirmLine(lineKey)}
+            onPress={confirmAmount}
           />
         </View>
       )}
     </View>
+  );
+});
+
+interface LineFieldProps {
+  lineKey: PayslipLineKey;
+  label: string;
+  review: ReviewForm;
+}
+
+/** An amount field beside its label, so that a whole payslip can be checked at a glance. */
+export function LineField({ lineKey, label, review }: LineFieldProps): ReactNode {
+  const { field, fieldState } = useController({ control: review.form.control, name: lineKey });
+  const { ref, value, onChange } = field;
+  return (
+    <LineInput
+      lineKey={lineKey}
+      label={label}
+      value={value}
+      error={fieldState.error?.message}
+      isUncertain={review.uncertainKeys.includes(lineKey)}
+      inputRef={ref}
+      onChange={onChange}
+      onConfirm={review.confirmLine}
+    />
   );
 }
 

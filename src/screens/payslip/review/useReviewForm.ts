@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -56,9 +56,9 @@ export function useReviewForm(payslip: ParsedPayslip): ReviewForm {
   );
   const [mappings, setMappings] = useState<LabelMapping[]>([]);
 
-  function confirmLine(key: PayslipLineKey): void {
+  const confirmLine = useCallback((key: PayslipLineKey): void => {
     setUncertainKeys((keys) => (keys.includes(key) ? keys.filter((other) => other !== key) : keys));
-  }
+  }, []);
 
   function applyMappings(key: PayslipLineKey, nextMappings: LabelMapping[]): void {
     const mappedLines = payslip.unmatchedLines.filter((line) =>
