@@ -37,7 +37,7 @@ test('acceptance 8: a PDF with 100 TRY more income tax highlights the tax row wi
 test('acceptance 11: the photo and file pickers work with camera permission denied', async ({ page }) => {
   await openApp(page, { demo: 'typical', pro: 'yes', camera: 'denied' });
   await openPayslipCheck(page, TURKISH);
-  await expect(page.getByRole('button', { name: 'Ayarlar’ı aç' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Telefon ayarlarını aç' })).toBeVisible();
 
   await pickFile(page, 'Galeriden seç', []);
   await pickFile(page, 'PDF seç', await printPayslipPdf(page));

@@ -121,6 +121,16 @@ export const scenes = [
   createScene('result-inconsistent', [
     compareLines({ grossTotal: '77350', stampDuty: '160,98', net: '56202,56' }),
   ]),
+  createScene('result-split', [
+    compareLines({
+      basePay: '67950',
+      overtimeTotal: '5400',
+      grossTotal: '77350',
+      otherDeductions: '5750',
+      net: '55352,56',
+    }),
+  ]),
+  createScene('result-largest', [compareLines({ grossTotal: '10000000', net: '-10000000' })]),
   createScene('result-unexplained', [compareLines({ net: '54868' })]),
   createScene('saved', [(page, { formatMonth }) => tap(page, formatMonth('2027-03'))], {
     records: SAVED_RECORDS,

@@ -48,7 +48,7 @@ function describeRule({ t, formatHours, formatPercent }: Translator, rule: RuleC
 
 export function describeCause(translator: Translator, cause: Cause): CauseDescription {
   const { t, formatMoney, formatHours, formatNumber, formatDayCount, formatCategory } = translator;
-  const describe = (
+  const createDescription = (
     titleKey: CauseKey,
     detailKey: CauseKey,
     parameters?: Record<string, string>,
@@ -62,7 +62,7 @@ export function describeCause(translator: Translator, cause: Cause): CauseDescri
   switch (cause.kind) {
     case 'overtimeHours': {
       const { type, appHours, slipHours } = cause;
-      return describe(
+      return createDescription(
         slipHours < appHours ? 'hoursUnpaid' : 'hoursExtra',
         type ? 'hoursDetail' : 'noOvertimeDetail',
         {
@@ -74,7 +74,7 @@ export function describeCause(translator: Translator, cause: Cause): CauseDescri
       );
     }
     case 'multiplier': {
-      const { title, detail } = describe('multiplier', 'multiplierDetail', {
+      const { title, detail } = createDescription('multiplier', 'multiplierDetail', {
         type: t(`payslip.causes.overtimeTypes.${cause.type}`),
         app: formatNumber(cause.appMultiplier),
         slip: formatNumber(cause.slipMultiplier),
@@ -86,13 +86,17 @@ export function describeCause(translator: Translator, cause: Cause): CauseDescri
       };
     }
     case 'daysCut':
-      return describe(cause.slipDayCount > cause.appDayCount ? 'daysExtra' : 'daysFewer', 'daysDetail', {
-        days: formatDayCount(Math.abs(cause.slipDayCount - cause.appDayCount)),
-        app: formatDayCount(cause.appDayCount),
-        slip: formatDayCount(cause.slipDayCount),
-      });
+      return createDescription(
+        cause.slipDayCount > cause.appDayCount ? 'daysExtra' : 'daysFewer',
+        'daysDetail',
+        {
+          days: formatDayCount(Math.abs(cause.slipDayCount - cause.appDayCount)),
+          app: formatDayCount(cause.appDayCount),
+          slip: formatDayCount(cause.slipDayCount),
+        },
+      );
     case 'salary':
-      return describe('salary', 'salaryDetail', {
+      return createDescription('salary', 'salaryDetail', {
         app: formatSalary(cause.appSalary),
         slip: formatSalary(cause.slipSalary),
       });
@@ -101,7 +105,7 @@ export function describeCause(translator: Translator, cause: Cause): CauseDescri
       // The category stands in for the item's label, which is the user's private note.
       const parameters = { item: formatCategory(cause.item), amount: formatMoney(cause.item.amount) };
       const taxationKey = cause.item.taxable ? 'itemUntaxed' : 'itemTaxed';
-      return describe(
+      return createDescription(
         cause.kind === 'missingItem' ? cause.kind : taxationKey,
         `${cause.kind}Detail`,
         parameters,
@@ -110,19 +114,21 @@ export function describeCause(translator: Translator, cause: Cause): CauseDescri
     case 'earning':
     case 'deduction': {
       const key = `${cause.kind}${cause.amount > 0 ? 'Extra' : 'Missing'}` as const;
-      return describe(key, `${key}Detail`, { amount: formatMoney(Math.abs(cause.amount)) });
+      return createDescription(key, `${key}Detail`, { amount: formatMoney(Math.abs(cause.amount)) });
     }
     case 'cumulativeBase':
-      return describe('cumulativeBase', 'cumulativeBaseDetail', {
+      return createDescription('cumulativeBase', 'cumulativeBaseDetail', {
         app: formatMoney(cause.appBase),
         slip: formatMoney(cause.slipBase),
       });
     case 'unknownCumulativeBase':
-      return describe('unknownCumulativeBase', 'unknownCumulativeBaseDetail');
+      return createDescription('unknownCumulativeBase', 'unknownCumulativeBaseDetail');
     case 'exemption':
       return cause.month === null
-        ? describe('noExemption', 'noExemptionDetail')
-        : describe('exemption', 'exemptionDetail', { month: translator.formatMonthName(cause.month) });
+        ? createDescription('noExemption', 'noExemptionDetail')
+        : createDescription('exemption', 'exemptionDetail', {
+            month: translator.formatMonthName(cause.month),
+          });
     case 'rule':
       return { title: describeRule(translator, cause.rule), detail: t('payslip.causes.ruleDetail') };
   }

@@ -24,12 +24,14 @@ function SavedComparisonRow({ comparison }: { comparison: PayslipComparison }): 
   const verdict = getVerdict(refreshLines(lines, useLedger().findCalculation(month)));
   const { icon, hue } = VERDICT_APPEARANCE[verdict.kind];
   const amount = 'amount' in verdict ? formatMoney(verdict.amount) : '';
+  // A no-break space keeps the day with its month when the subtitle wraps.
+  const dateText = formatDayAndMonth(toDateKey(new Date(createdAt))).replace(' ', '\u00a0');
   return (
     <ListRow
       icon={icon}
       hue={hue}
       title={formatMonth(month)}
-      subtitle={`${t(`payslip.sources.${source}`)} · ${formatDayAndMonth(toDateKey(new Date(createdAt)))}`}
+      subtitle={`${t(`payslip.sources.${source}`)} · ${dateText}`}
       value={t(`payslip.start.verdicts.${verdict.kind}`, { amount })}
       valueColor={hue}
       onPress={() => navigation.navigate('PayslipSaved', { comparison })}

@@ -14,7 +14,7 @@ test('links to the system settings when the permission is denied', async () => {
   services.camera.permission = 'denied';
   await press(/^Take a photo/);
 
-  await press('Open Settings');
+  await press('Open phone settings');
 
   expect(services.camera.openSettings).toHaveBeenCalled();
 });

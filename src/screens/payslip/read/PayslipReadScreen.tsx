@@ -51,7 +51,10 @@ export function PayslipReadScreen({ navigation, route }: ScreenProps<'PayslipRea
           title={t(`payslip.read.errors.${state.code}.title`)}
           message={t(`payslip.read.errors.${state.code}.message`)}
         >
-          <Button label={t('common.retry')} onPress={navigation.goBack} />
+          <Button
+            label={t(state.code === 'noText' ? 'common.retry' : 'payslip.read.chooseFile')}
+            onPress={navigation.goBack}
+          />
           <Button
             variant="plain"
             label={t('payslip.start.manual')}
