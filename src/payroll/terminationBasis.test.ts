@@ -1,4 +1,10 @@
-import { createAbsenceDay, createItem, createItemFields, createRecords } from '../../dev/demo/recordBuilders';
+import {
+  createAbsenceDay,
+  createItem,
+  createOverride,
+  createRecords,
+  createRecurringItem,
+} from '../../dev/demo/recordBuilders';
 import { Ledger } from './ledger';
 import { toKurus } from './money';
 import { BUNDLED_TAX_TABLES } from './taxTables';
@@ -6,10 +12,6 @@ import { suggestBasis } from './terminationBasis';
 
 function suggestTestBasis(recordFields, endDate = '2027-02-15') {
   return suggestBasis(new Ledger(createRecords(recordFields), BUNDLED_TAX_TABLES), endDate);
-}
-
-function createRecurringItem(fields = {}) {
-  return { id: 1, startMonth: '2026-01', endMonth: null, ...createItemFields(fields) };
 }
 
 test('suggests the salary in force in the end month', () => {
@@ -26,8 +28,8 @@ test('solves the gross salary of a net contract', () => {
 
 test('suggests recurring earnings, and neither deductions nor one-off items', () => {
   const recurringItems = [
-    createRecurringItem({ category: 'transport', amount: toKurus(2_000) }),
-    { ...createRecurringItem({ kind: 'deduction', category: 'advance' }), id: 2 },
+    createRecurringItem(1, '2026-01', { category: 'transport', amount: toKurus(2_000) }),
+    createRecurringItem(2, '2026-01', { kind: 'deduction', category: 'advance' }),
   ];
 
   const suggestion = suggestTestBasis({ recurringItems, items: [createItem(1, '2027-02')] });
@@ -36,16 +38,16 @@ test('suggests recurring earnings, and neither deductions nor one-off items', ()
 });
 
 test('leaves out a recurring item that has ended', () => {
-  const recurringItems = [{ ...createRecurringItem(), endMonth: '2027-01' }];
+  const recurringItems = [createRecurringItem(1, '2026-01', { endMonth: '2027-01' })];
 
   expect(suggestTestBasis({ recurringItems }).regularExtrasAmount).toBe(0);
 });
 
 test('keeps a recurring item that the end month skips', () => {
-  const override = { ...createItemFields(), recurringItemId: 1, month: '2027-02', isSkipped: true };
+  const override = createOverride(1, '2027-02', { isSkipped: true });
 
   const suggestion = suggestTestBasis({
-    recurringItems: [createRecurringItem()],
+    recurringItems: [createRecurringItem(1, '2026-01')],
     recurringItemOverrides: [override],
   });
 
@@ -53,7 +55,9 @@ test('keeps a recurring item that the end month skips', () => {
 });
 
 test('counts a daily rate over every work day, whatever was logged', () => {
-  const recurringItems = [createRecurringItem({ category: 'meal', amount: toKurus(300), isDailyRate: true })];
+  const recurringItems = [
+    createRecurringItem(1, '2026-01', { category: 'meal', amount: toKurus(300), isDailyRate: true }),
+  ];
 
   const suggestion = suggestTestBasis({ recurringItems, days: [createAbsenceDay('2027-02-02', 'leave')] });
 
@@ -61,7 +65,7 @@ test('counts a daily rate over every work day, whatever was logged', () => {
 });
 
 test('grosses up an extra promised as net', () => {
-  const recurringItems = [createRecurringItem({ amount: toKurus(714.91), amountType: 'net' })];
+  const recurringItems = [createRecurringItem(1, '2026-01', { amount: toKurus(714.91), amountType: 'net' })];
 
   expect(
     Math.abs(suggestTestBasis({ recurringItems }).regularExtrasAmount - toKurus(1_000)),
