@@ -25,8 +25,8 @@ export const reports: typeof turkishReports = {
     future: { title: '%{year} has not started', message: 'Your summary will appear here month by month.' },
     beforeEmployment: 'You had not started this job',
     beforeTables: {
-      title: 'The app has no tax tables for %{year}',
-      message: 'It covers %{year} and later years.',
+      title: 'No tax tables for %{year}',
+      message: 'The app covers %{year} and later years.',
     },
   },
   showYear: 'Show %{year}',

@@ -4,7 +4,7 @@ export const severance: typeof turkishSeverance = {
   title: 'Severance & notice',
   total: 'Total net',
   atLeast: 'At least',
-  fixFields: 'Correct the marked field to see the result.',
+  fixFields: 'Correct the marked field.',
   entitlement: 'Entitlement depends on how the job ends; resigning usually gives none.',
   severancePay: 'Severance pay',
   noticePay: 'Notice pay',
@@ -44,7 +44,7 @@ export const severance: typeof turkishSeverance = {
     'Paid if your employer gives no notice. Income tax is charged on top of that month’s cumulative base of %{base}; there is no SGK.',
   underOneYear: 'Less than a year of service',
   underOneYearMessage: 'Severance pay needs at least one year. You complete it on %{date}.',
-  unknownCeiling: 'The app lacks the ceiling for this date',
+  unknownCeiling: 'This date’s ceiling is unknown',
   unknownCeilingMessage:
     'You earn more than the last known ceiling, so you may be owed more. Enter the current ceiling if you know it.',
   enteredCeilingMessage: 'Your severance pay uses the ceiling that you entered below.',

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Circle, Polygon, Polyline } from 'react-native-svg';
+import { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { Chart } from '../../components/chart/Chart';
 import type { ChartScale } from '../../components/chart/scale';
@@ -61,12 +61,22 @@ export function ForecastChart({
     }
     const linePoints = formatLinePoints(months, scale);
     const zeroY = scale.getY(0);
+    const selectedX = getX(selectedIndex, scale);
     return (
       <>
         <Polygon
           points={`${getX(0, scale)},${zeroY} ${linePoints} ${getX(months.length - 1, scale)},${zeroY}`}
           fill={colors.blue.bright}
           fillOpacity={0.1}
+        />
+        <Line
+          x1={selectedX}
+          x2={selectedX}
+          y1={scale.getY(months[selectedIndex]!.net)}
+          y2={zeroY}
+          stroke={colors.blue.bright}
+          strokeOpacity={0.4}
+          strokeWidth={1.5}
         />
         {baselineMonths && (
           <Polyline
