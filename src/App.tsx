@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ToastHost } from './components/ToastHost';
 import { TranslatorProvider } from './components/TranslatorProvider';
 import { useEntitlementSync } from './hooks/useEntitlementSync';
+import { useSchemaPreload } from './hooks/useSchemaPreload';
 import { ServicesContext } from './hooks/useServices';
 import { useTodaySync } from './hooks/useTodaySync';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,6 +22,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 function LoadedApp(): ReactNode {
   useTodaySync();
   useEntitlementSync();
+  useSchemaPreload();
   return (
     <>
       <RootNavigator />
