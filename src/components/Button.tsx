@@ -13,6 +13,7 @@ interface ButtonProps {
   variant?: 'primary' | 'tinted' | 'plain';
   /** The colour of a tinted or plain button. */
   hue?: Hue;
+  /** Omitted with large text, which needs the button's full width. */
   icon?: IconName;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
@@ -24,7 +25,7 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', hue = 'blue', icon, isDisabled, isLoading, isCompact } = props;
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const backgroundColor = { primary: colors.primary, tinted: colors[hue].tint, plain: 'transparent' }[
     variant
   ];
@@ -46,7 +47,7 @@ export function Button(props: ButtonProps): ReactNode {
       {isLoading ? (
         <ActivityIndicator aria-hidden color={resolveTextColor(colors, color)} />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && !hasLargeText && <Icon name={icon} color={color} />
       )}
       <Text
         variant={isCompact ? 'body' : 'headline'}

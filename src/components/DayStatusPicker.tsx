@@ -52,7 +52,7 @@ const useStyles = createStyles(({ colors, hasLargeText }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: hasLargeText ? '40%' : '21%',
+    minWidth: hasLargeText ? '48%' : '21%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,

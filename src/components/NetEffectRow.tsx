@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../hooks/useTranslator';
 import type { Kurus } from '../payroll/money';
+import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ interface NetEffectRowProps {
 /** What an entry or an item adds to or takes from net pay. */
 export function NetEffectRow({ effect, testID }: NetEffectRowProps): ReactNode {
   const { t, formatMoney } = useTranslator();
+  const { hasLargeText } = useTheme();
   if (effect === undefined) {
     return null;
   }
@@ -31,7 +33,7 @@ export function NetEffectRow({ effect, testID }: NetEffectRowProps): ReactNode {
   const { hue, icon } = APPEARANCES[direction];
   return (
     <Card hue={hue} style={styles.card}>
-      <Icon name={icon} color={hue} />
+      {!hasLargeText && <Icon name={icon} color={hue} />}
       <View style={styles.row}>
         <ValueRow
           testID={testID}

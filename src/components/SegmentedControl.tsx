@@ -16,7 +16,11 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
         <Touchable
           key={option.label}
           {...getRadioProps(option)}
-          style={[styles.segment, option.value === props.value && styles.selected]}
+          style={[
+            styles.segment,
+            option.detail !== undefined && styles.detailedSegment,
+            option.value === props.value && styles.selected,
+          ]}
         >
           <Text variant={option.detail === undefined ? 'body' : 'caption'} weight="semibold" align="center">
             {option.label}
@@ -50,5 +54,6 @@ const useStyles = createStyles(({ colors, hasLargeText }) => ({
     paddingVertical: 6,
     borderRadius: RADII.control - 1,
   },
+  detailedSegment: hasLargeText ? { flexBasis: '100%' } : {},
   selected: { backgroundColor: colors.thumb, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
 }));

@@ -42,6 +42,6 @@ export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, minWidth: '17%', alignItems: 'center', padding: 7, borderRadius: RADII.button },
-  wideTile: { minWidth: '40%' },
+  wideTile: { minWidth: '48%' },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

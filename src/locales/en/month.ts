@@ -2,7 +2,7 @@ import type { dayEntry as turkishDayEntry, month as turkishMonth } from '../tr/m
 
 export const month: typeof turkishMonth = {
   estimate: 'Estimated take-home',
-  future: 'Upcoming',
+  future: 'Future',
   bracket: '%{rate} tax bracket',
   nextBracket: '%{rate} %{month}',
   sameBracket: 'Until year end',
@@ -19,7 +19,7 @@ export const month: typeof turkishMonth = {
   showCurrentMonth: 'Back to this month',
   hasNote: 'has a note',
   beforeEmployment: {
-    title: 'This month is before your start date',
+    title: 'Before your start date',
     message: 'Your start date is %{date}. If that is wrong, change it in Settings.',
     action: 'Go to your first month',
   },

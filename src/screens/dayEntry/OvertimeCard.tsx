@@ -93,14 +93,11 @@ export function OvertimeCard({ draft, hours, error, rules, onChange }: OvertimeC
               </Text>
             </Touchable>
           )}
-          <Text
-            role={error === undefined ? undefined : 'alert'}
-            variant="caption"
-            color={error === undefined ? 'secondary' : 'red'}
-            align="center"
-          >
-            {error ?? t('dayEntry.overtime')}
-          </Text>
+          {error === undefined && (
+            <Text variant="caption" color="secondary" align="center">
+              {t('dayEntry.overtime')}
+            </Text>
+          )}
         </View>
         <IconButton
           icon="add"
@@ -110,6 +107,11 @@ export function OvertimeCard({ draft, hours, error, rules, onChange }: OvertimeC
           onPress={() => step(1)}
         />
       </View>
+      {error !== undefined && (
+        <Text role="alert" variant="caption" color="red" align="center">
+          {error}
+        </Text>
+      )}
       <ChoiceChips
         label={t('dayEntry.presets')}
         options={PRESET_HOURS.map((value) => ({ value, label: formatNumber(value) }))}

@@ -7,6 +7,7 @@ import { useLedger } from '../../hooks/useLedger';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { MonthKey } from '../../payroll/dates';
 import { sumEnteredAmounts } from '../../payroll/items';
+import { useTheme } from '../../theme/theme';
 
 export function ItemsSummary({ month }: { month: MonthKey }): ReactNode {
   const navigation = useNavigation();
@@ -16,13 +17,15 @@ export function ItemsSummary({ month }: { month: MonthKey }): ReactNode {
   const totals = [sumEnteredAmounts(items, 'earning'), -sumEnteredAmounts(items, 'deduction')]
     .filter((total) => total !== 0)
     .map((total) => formatMoney(total, { showPlus: true }));
+  // A wrapped line could break between a sign and its amount.
+  const separator = useTheme().hasLargeText ? '\n' : ' · ';
   const emptyText = t(ledger.getMonth(month).state === 'closed' ? 'month.noItemsClosed' : 'month.noItems');
   return (
     <ListCard style={{ paddingVertical: 0 }}>
       <ListRow
         icon="wallet"
         title={t('month.items')}
-        subtitle={totals.length > 0 ? totals.join(' · ') : emptyText}
+        subtitle={totals.length > 0 ? totals.join(separator) : emptyText}
         onPress={() => navigation.navigate('Items', { month })}
       />
     </ListCard>
