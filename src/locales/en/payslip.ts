@@ -3,11 +3,11 @@ import type { payslip as turkishPayslip } from '../tr/payslip';
 export const payslip: typeof turkishPayslip = {
   title: 'Payslip check',
   contributionTotal: 'SGK and unemployment',
-  sources: { photo: 'Photo', pdf: 'PDF', manual: 'Typed in' },
+  sources: { photo: 'Photo', pdf: 'PDF', manual: 'Typed' },
   start: {
     heading: 'Is your payslip right?',
     intro: 'Compare it with your own records line by line, and see the cause of any difference.',
-    privacy: 'Read on this phone, never stored.',
+    privacy: 'Read on this phone, not kept.',
     camera: 'Take a photo',
     cameraDetail: 'For a paper payslip',
     library: 'Choose a photo',
@@ -148,7 +148,7 @@ export const payslip: typeof turkishPayslip = {
       cumulativeBase: 'Unless you entered every earlier month in full, the payslip is probably right.',
     },
     adopted: 'Setting updated and month recalculated',
-    splitTitle: 'Same total, different split',
+    splitTitle: 'Same gross, different split',
     split: 'The payslip spreads your earnings over its lines differently. What you take home is unaffected.',
     inconsistentTitle: 'The payslip may have a calculation error',
     inconsistentLine: '%{line}: the payslip’s own amounts give %{expected}, but it shows %{printed}.',

@@ -42,8 +42,7 @@ export const payslip = {
     use: 'Kullan',
     captureFailed: 'Fotoğraf çekilemedi. Tekrar dene.',
     unavailableTitle: 'Kamera açılamadı',
-    unavailable:
-      'Başka bir uygulama kamerayı kullanıyor olabilir. Galeriden fotoğraf ya da PDF de seçebilirsin.',
+    unavailable: 'Başka bir uygulama kullanıyor olabilir. Fotoğraf ya da PDF de seçebilirsin.',
   },
   read: {
     reading: 'Bordro okunuyor',
@@ -146,7 +145,7 @@ export const payslip = {
       cumulativeBase: 'Önceki ayları eksiksiz girmediysen doğrusu büyük olasılıkla bordrodakidir.',
     },
     adopted: 'Ayar güncellendi, ay yeniden hesaplandı',
-    splitTitle: 'Toplam aynı, dağılım farklı',
+    splitTitle: 'Brüt aynı, dağılım farklı',
     split: 'Bordro, kazancını satırlara farklı dağıtmış. Eline geçen tutar bundan etkilenmiyor.',
     inconsistentTitle: 'Bordroda hesap hatası olabilir',
     inconsistentLine: '%{line}: bordronun kendi tutarlarına göre %{expected} olmalı, %{printed} yazıyor.',

@@ -37,11 +37,11 @@ function ComparisonRow({ line, isOrigin }: { line: PrintedLine; isOrigin: boolea
       style={[styles.row, isDifferent && styles.different]}
     >
       <View style={styles.line}>
-        <Text weight="semibold" style={styles.label}>
+        <Text weight="semibold" style={[styles.label, isDifferent && styles.labelOfDifference]}>
           {label}
         </Text>
         {isDifferent ? (
-          <Text weight="semibold" color="red" isNumeric>
+          <Text weight="semibold" color="red" isNumeric maxScale={1.8}>
             {outcome}
           </Text>
         ) : (
@@ -100,11 +100,12 @@ export function ComparisonTable({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, hasLargeText }) => ({
   card: { padding: SPACING.xs, gap: 2 },
   row: { gap: 2, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.button },
   different: { backgroundColor: colors.red.tint },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   label: { flexGrow: 1, flexBasis: '50%' },
+  labelOfDifference: hasLargeText ? { flexBasis: '100%' } : {},
   value: { minWidth: '48%', maxWidth: '100%' },
 }));

@@ -32,8 +32,10 @@ function VerdictText({ check: { verdict, lines } }: { check: PayslipCheck }): Re
   const titleKey = verdict.kind === 'matches' && !hasNet ? 'matchesWithoutNet' : verdict.kind;
   return (
     <>
-      <Text variant="headline">{t(`payslip.result.${titleKey}`)}</Text>
-      <Text variant="caption" color="secondary">
+      <Text variant="headline" maxScale={1.5}>
+        {t(`payslip.result.${titleKey}`)}
+      </Text>
+      <Text variant="caption" color="secondary" maxScale={1.5}>
         {t(hasNet ? 'payslip.result.netMatches' : 'payslip.result.netAbsent')}{' '}
         {t('payslip.result.comparedCount', { count: printedLines.length })}
       </Text>
