@@ -24,11 +24,11 @@ export const legal: typeof turkishLegal = {
     },
     payslips: {
       heading: 'Payslips are read on your phone',
-      body: 'The photo or PDF is never uploaded, and the app deletes its copy after reading it. Only the figures that you choose to save are kept.',
+      body: 'The photo or PDF is never uploaded, and the app deletes its copy after reading it. Only the figures that you choose to save and the line names that you match are kept.',
     },
     metrics: {
       heading: 'Text recognition sends usage metrics',
-      body: 'Photos are read with Google ML Kit. It sends usage metrics to Google: your phone model, the app version, an installation identifier, processing times and error codes. It does not send the image or its text.',
+      body: 'Photos and scanned PDFs are read with Google ML Kit. It sends usage metrics to Google: your phone model, the app version, an installation identifier, processing times and error codes. It does not send the image or its text.',
     },
     purchases: {
       heading: 'Purchases and ads',

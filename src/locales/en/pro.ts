@@ -4,9 +4,9 @@ export const pro: typeof turkishPro = {
   title: 'Elegeçen Pro',
   tagline: 'Know that you were paid right.',
   benefits: {
-    payslip: 'Check your payslip line by line',
-    forecast: 'See your next 12 months of pay',
-    severance: 'Work out severance and notice',
+    payslip: 'Check every payslip line',
+    forecast: 'Forecast 12 months of pay',
+    severance: 'See severance and notice',
     backup: 'Keep an encrypted backup',
     noAds: 'No ads',
   },

@@ -21,7 +21,7 @@ export const backup = {
     encryptionTitle: 'Parolanla şifrelenir',
     encryption: 'Parola hiçbir yere kaydedilmez; unutursan yedek açılamaz.',
     storageTitle: 'Telefonun dışında sakla',
-    storage: 'Dosyayı Drive’a ya da iCloud’a kaydet veya kendine e-postayla gönder.',
+    storage: 'Dosyayı Drive’a ya da iCloud’a kaydet veya kendine gönder.',
   },
   passphrase: {
     label: 'Parola',
@@ -40,16 +40,16 @@ export const backup = {
     submit: 'Şifrele ve paylaş',
     progress: 'Yedeğin şifreleniyor',
     done: 'Yedek oluşturuldu',
-    doneDetail: 'Dosyayı telefonunun dışında sakla.',
+    doneDetail: 'Dosyayı kaydettiğinden emin ol.',
     failed: 'Yedek oluşturulamadı. Telefonunda boş yer olduğundan emin olup yeniden dene.',
   },
   restore: {
     title: 'Yedekten geri yükle',
     subtitle: 'Kayıtlarını dosyadan getir',
-    chooseFile: 'Yedek dosyasını seç',
+    chooseFile: 'Dosya seç',
     fileTitle: 'Önce yedek dosyanı bul',
     fileHint:
-      'Adı .elegecen ile biter. Drive’a, iCloud’a ya da İndirilenler’e bak; e-postadaysa önce telefonuna indir.',
+      'Adı .elegecen ile biter. Drive’a, iCloud’a ya da İndirilenler’e bak. Kendine gönderdiysen önce indir.',
     passphraseHint: 'Sen onaylamadan hiçbir kaydın değişmez.',
     contentsTitle: 'Yedekte neler var?',
     changeFile: 'Başka dosya seç',
@@ -83,7 +83,7 @@ export const backup = {
     newerFormat: 'Bu yedek uygulamanın daha yeni bir sürümüyle alınmış. Uygulamayı güncelleyip yeniden dene.',
     damaged: 'Yedek dosyası eksik ya da değiştirilmiş. Dosyayı yeniden indir veya başka bir yedek seç.',
     unsupportedIterationCount: 'Bu yedeğin şifreleme ayarları geçersiz. Başka bir yedek seç.',
-    wrongPassphrase: 'Parola yanlış. Büyük ve küçük harflere dikkat ederek yeniden dene.',
+    wrongPassphrase: 'Parola yanlış. Büyük ve küçük harflere dikkat et.',
     invalidContent: 'Yedekteki kayıtlar okunamadı. Uygulamayı güncelle veya başka bir yedek seç.',
   },
 };

@@ -22,11 +22,11 @@ export const legal = {
     },
     payslips: {
       heading: 'Bordron telefonunda okunur',
-      body: 'Fotoğraf ya da PDF hiçbir yere gönderilmez; uygulama okuduktan sonra kendi kopyasını siler. Yalnızca kaydetmeyi seçtiğin rakamlar saklanır.',
+      body: 'Fotoğraf ya da PDF hiçbir yere gönderilmez; uygulama okuduktan sonra kendi kopyasını siler. Yalnızca kaydetmeyi seçtiğin rakamlar ve eşleştirdiğin satır adları saklanır.',
     },
     metrics: {
       heading: 'Metin tanıma kullanım verisi gönderir',
-      body: 'Fotoğraflar Google ML Kit ile okunur. ML Kit, Google’a kullanım verileri gönderir: telefon modeli, uygulama sürümü, bir kurulum kimliği, işlem süreleri ve hata kodları. Görüntüyü ya da içindeki yazıları göndermez.',
+      body: 'Fotoğraflar ve taranmış PDF’ler Google ML Kit ile okunur. ML Kit, Google’a kullanım verileri gönderir: telefon modeli, uygulama sürümü, bir kurulum kimliği, işlem süreleri ve hata kodları. Görüntüyü ya da içindeki yazıları göndermez.',
     },
     purchases: {
       heading: 'Satın alımlar ve reklamlar',

@@ -63,6 +63,7 @@ export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>):
       operation={operation}
       submitButton={<Button icon="share-outline" label={t('backup.export.submit')} onPress={submitForm} />}
     >
+      {operation.errorMessage !== undefined && <Notice hue="red" message={operation.errorMessage} />}
       <Notice icon="key" title={t('backup.export.warningTitle')} message={t('backup.export.warning')} />
       <Card>
         <PassphraseField
@@ -81,7 +82,6 @@ export function BackupExportScreen({ navigation }: ScreenProps<'BackupExport'>):
           onSubmitEditing={() => submitForm()}
         />
       </Card>
-      {operation.errorMessage !== undefined && <Notice hue="red" message={operation.errorMessage} />}
     </PassphraseFormLayout>
   );
 }

@@ -88,7 +88,7 @@ export function BackupRestoreScreen({ navigation }: ScreenProps<'BackupRestore'>
               control={control}
               name="passphrase"
               label={t('backup.passphrase.label')}
-              hint={t('backup.restore.passphraseHint')}
+              hint={openOperation.errorMessage === undefined ? t('backup.restore.passphraseHint') : undefined}
               onSubmitEditing={() => submitForm(pickedBackup)}
             />
             {openOperation.errorMessage !== undefined && (

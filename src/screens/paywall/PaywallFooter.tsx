@@ -9,6 +9,8 @@ import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import { useTranslator } from '../../hooks/useTranslator';
 import { MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
 
+/** Keeps the terms smaller than the prices, whose buttons have this limit. */
+const MAX_TERMS_SCALE = 1.5;
 const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
 
 export function PaywallFooter(): ReactNode {
@@ -24,7 +26,7 @@ export function PaywallFooter(): ReactNode {
         isLoading={isRestoring}
         onPress={restorePurchases}
       />
-      <Text variant="caption" color="secondary" align="center">
+      <Text variant="caption" color="secondary" align="center" maxScale={MAX_TERMS_SCALE}>
         {t('pro.renewalTerms')}
       </Text>
       <View style={styles.links}>
@@ -35,7 +37,7 @@ export function PaywallFooter(): ReactNode {
             onPress={() => navigation.navigate('Legal', { document })}
             style={styles.link}
           >
-            <Text variant="caption" weight="semibold" color="blue">
+            <Text variant="caption" weight="semibold" color="blue" maxScale={MAX_TERMS_SCALE}>
               {t(`legal.${document}.title`)}
             </Text>
           </Touchable>

@@ -39,14 +39,15 @@ export function PaywallScreen(): ReactNode {
           {t(isPro ? 'pro.active.tagline' : 'pro.tagline')}
         </Text>
       </View>
-      {!isPro && ownedPlan && (
+      {!isPro && ownedPlan ? (
         <Notice
           icon="cloud-offline"
           title={t('pro.unverified.title')}
           message={t('pro.unverified.message')}
         />
+      ) : (
+        <Benefits />
       )}
-      <Benefits />
       {isPro ? <CurrentPlan plan={ownedPlan} expiresAt={entitlement.expiresAt} /> : <PlanList />}
       {isPro && ownedPlan !== 'lifetime' && (
         <Section title={t('pro.active.otherPlans')}>
