@@ -1,22 +1,19 @@
-import { z } from 'zod';
-
-import { PRODUCT_IDS, type Purchase } from '../services/billing';
+import type { ProductId, Purchase } from '../services/billing';
 
 const HOUR_MS = 60 * 60 * 1000;
 const OFFLINE_LIMIT_MS = 7 * 24 * HOUR_MS;
 /** Allows for automatic corrections of the device clock. */
 const CLOCK_ROLLBACK_TOLERANCE_MS = HOUR_MS;
 
-export const entitlementSchema = z.object({
-  isPro: z.boolean(),
-  productId: z.enum(PRODUCT_IDS).nullable(),
-  expiresAt: z.iso.datetime().nullable(),
-  lastVerified: z.iso.datetime(),
+/** Times are instants in ISO 8601. */
+export interface Entitlement {
+  isPro: boolean;
+  productId: ProductId | null;
+  expiresAt: string | null;
+  lastVerified: string;
   /** The latest clock reading since `lastVerified`. An earlier reading means that the clock was set back. */
-  lastSeen: z.iso.datetime(),
-});
-
-export type Entitlement = z.infer<typeof entitlementSchema>;
+  lastSeen: string;
+}
 
 /** Returns the entitlement for the store's answer `purchase`, received at `now`. */
 export function createEntitlement(purchase: Purchase | null, now: Date): Entitlement {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ProductId, Purchase } from '../services/billing';
 import type { AppState, AppThunk } from './createStore';
-import { applyOfflineLimit, createEntitlement, type Entitlement, entitlementSchema } from './entitlement';
+import { applyOfflineLimit, createEntitlement, type Entitlement } from './entitlement';
 
 const STORAGE_KEY = 'entitlement';
 
@@ -43,7 +43,7 @@ function saveEntitlement(entitlement: Entitlement | null): AppThunk<void> {
 export function loadEntitlement(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const json = await services.storage.getItem(STORAGE_KEY);
-    const cached = entitlementSchema.nullable().parse(JSON.parse(json ?? 'null'));
+    const cached = JSON.parse(json ?? 'null') as Entitlement | null;
     dispatch(setEntitlement(cached && applyOfflineLimit(cached, services.getNow())));
   };
 }
