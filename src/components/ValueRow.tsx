@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createStyles } from '../theme/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
 import { getValueMaxScale } from './getValueMaxScale';
 import { Text, type TextColor } from './Text';
@@ -25,6 +26,7 @@ export const ValueRow = memo(function ValueRow({
   emphasis = 'normal',
   testID,
 }: ValueRowProps): ReactNode {
+  const styles = useStyles();
   const isNote = emphasis === 'note';
   const variant = isNote ? 'caption' : 'body';
   const color = isNote ? 'secondary' : 'default';
@@ -55,7 +57,7 @@ export const ValueRow = memo(function ValueRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ hasLargeText }) => ({
   row: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   note: { minHeight: 0, paddingVertical: 3 },
-  label: { flexGrow: 1, flexBasis: '48%' },
+  // With large text, the value moves below a label that would otherwise wrap beside it.
+  label: { flexGrow: 1, flexBasis: hasLargeText ? 'auto' : '48%', maxWidth: '100%' },
   value: { marginLeft: 'auto', maxWidth: '100%' },
-});
+}));

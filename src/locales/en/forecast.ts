@@ -2,7 +2,7 @@ import type { forecast as turkishForecast } from '../tr/forecast';
 
 export const forecast: typeof turkishForecast = {
   title: 'Forecast',
-  total: { one: 'Take-home next month', other: '%{count}-month take-home' },
+  total: { one: 'Take-home next month', other: '%{count}-month net pay' },
   monthCount: '%{count} mo',
   fewerMonths: 'One month fewer',
   moreMonths: 'One month more',

@@ -2,7 +2,7 @@ export const severance = {
   title: 'Kıdem ve ihbar',
   total: 'Toplam net',
   atLeast: 'En az',
-  fixFields: 'Sonuç için işaretli alanı düzelt.',
+  fixFields: 'İşaretli alanı düzelt.',
   entitlement: 'Hak kazanman işin nasıl bittiğine bağlı; istifada çoğunlukla ödenmez.',
   severancePay: 'Kıdem tazminatı',
   noticePay: 'İhbar tazminatı',

@@ -22,6 +22,7 @@ export function ExportScreen({ route: { params: period } }: ScreenProps<'Export'
       : `${period.year} · ${t('export.contents.year')}`;
   return (
     <Sheet title={t('export.title')} subtitle={subtitle}>
+      {hasFailed && <Notice hue="red" message={t('export.failed')} />}
       <ActionTileRow>
         {FORMATS.map(({ format, icon, hue }) => (
           <ActionTile
@@ -36,7 +37,6 @@ export function ExportScreen({ route: { params: period } }: ScreenProps<'Export'
           />
         ))}
       </ActionTileRow>
-      {hasFailed && <Notice hue="red" message={t('export.failed')} />}
       <Text variant="caption" color="secondary" align="center">
         {t('export.privacy')}
       </Text>

@@ -26,7 +26,7 @@ function Legend({ hasTaxChange, hasBaseline }: { hasTaxChange: boolean; hasBasel
   const renderEntry = (mark: ReactNode, label: string): ReactNode => (
     <View style={styles.legendEntry}>
       {mark}
-      <Text variant="caption" color="secondary" style={styles.shrinking}>
+      <Text variant="caption" color="secondary" maxScale={1.4} style={styles.shrinking}>
         {label}
       </Text>
     </View>

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     rowGap: 0,
+    columnGap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
 });

@@ -95,6 +95,14 @@ test('shows a negative net with its reason', async () => {
   expect(screen.getByText(/negative because your deductions/)).toBeOnTheScreen();
 });
 
+test('shows a share that rounds to zero as less than 1%', async () => {
+  const items = [createItem(1, '2027-03', { kind: 'deduction', category: 'advance', amount: 100 })];
+
+  await openResult({ records: createRecords({ items }) });
+
+  expect(screen.getByText('Other <1%')).toBeOnTheScreen();
+});
+
 test.each([true, false])('shows Check payslip only to a Pro user (pro: %s)', async (pro) => {
   await openResult({ pro });
 

@@ -26,6 +26,8 @@ export function NetSummaryCard({ calculation, isFuture }: NetSummaryCardProps): 
     ...share,
     backgroundColor: colors[SHARE_HUES[share.key]].bright,
   }));
+  const formatShare = (percent: number): string =>
+    percent === 0 ? `<${formatPercent(1)}` : formatPercent(percent);
   return (
     <Card style={styles.card}>
       <View>
@@ -46,10 +48,9 @@ export function NetSummaryCard({ calculation, isFuture }: NetSummaryCardProps): 
         {shares.map(({ key, percent, backgroundColor }) => (
           <View key={key} style={styles.legendEntry}>
             <View style={[styles.dot, { backgroundColor }]} />
-            <Text
-              variant="caption"
-              color="secondary"
-            >{`${t(`monthResult.shares.${key}`)} ${formatPercent(percent)}`}</Text>
+            <Text variant="caption" color="secondary" maxScale={1.5}>
+              {`${t(`monthResult.shares.${key}`)} ${formatShare(percent)}`}
+            </Text>
           </View>
         ))}
       </View>

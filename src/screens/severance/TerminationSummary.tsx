@@ -65,13 +65,13 @@ export function TerminationSummary({ termination }: { termination: Termination |
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, hasLargeText }) => ({
   heading: { minHeight: 24, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   total: { minHeight: 42, justifyContent: 'center' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginVertical: SPACING.xs },
   part: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: hasLargeText ? '100%' : '45%',
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
