@@ -50,8 +50,7 @@ export const common: typeof turkishCommon = {
   },
   startup: {
     databaseTitle: 'Could not open your records',
-    databaseMessage:
-      'Nothing has been deleted. Check that your phone has free space and that the app is up to date, then try again.',
+    databaseMessage: 'Nothing has been deleted. Free some space, update the app and try again.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your records are safe. If this keeps happening, close the app and open it again.',
   },

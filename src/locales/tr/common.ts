@@ -48,8 +48,7 @@ export const common = {
   },
   startup: {
     databaseTitle: 'Kayıtların açılamadı',
-    databaseMessage:
-      'Hiçbir kaydın silinmedi. Telefonunda boş yer olduğundan ve uygulamanın güncel olduğundan emin olup tekrar dene.',
+    databaseMessage: 'Hiçbir kaydın silinmedi. Yer aç, uygulamayı güncelle ve tekrar dene.',
     crashTitle: 'Bir şeyler ters gitti',
     crashMessage: 'Kayıtların yerinde duruyor. Sorun sürerse uygulamayı kapatıp yeniden aç.',
   },
