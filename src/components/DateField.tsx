@@ -48,6 +48,7 @@ export function DateField({
               <View style={styles.texts}>
                 <Text
                   variant="headline"
+                  maxScale={1.5}
                   weight={value === null ? 'regular' : 'semibold'}
                   color={value === null ? 'secondary' : 'default'}
                 >

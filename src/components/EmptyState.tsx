@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createStyles } from '../theme/theme';
 import { type Hue, SPACING } from '../theme/tokens';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -17,6 +18,7 @@ interface EmptyStateProps {
 
 /** Fills a screen or a card that is empty, locked or failed. */
 export function EmptyState({ icon, hue = 'indigo', title, message, children }: EmptyStateProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.container}>
       <IconDisc icon={icon} hue={hue} size={72} />
@@ -33,14 +35,15 @@ export function EmptyState({ icon, hue = 'indigo', title, message, children }: E
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ hasLargeText }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.xl,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: hasLargeText ? SPACING.xs : SPACING.xl,
   },
   spaced: { marginTop: SPACING.sm },
   action: { minWidth: 200, maxWidth: '100%', marginTop: SPACING.md, gap: SPACING.sm },
-});
+}));

@@ -3,9 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../hooks/useTranslator';
 import { type MonthKey, shiftMonth } from '../payroll/dates';
+import { SPACING } from '../theme/tokens';
 import { Field, FieldBox, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Keeps "September" unbroken between the arrows on a 320 pt screen. */
+const MONTH_MAX_SCALE = 1.3;
 
 interface MonthFieldProps extends FieldProps {
   value: MonthKey;
@@ -32,7 +36,13 @@ export function MonthField({
           isDisabled={minimumMonth !== undefined && value <= minimumMonth}
           onPress={() => onChange(shiftMonth(value, -1))}
         />
-        <Text aria-live="polite" variant="headline" align="center" style={styles.value}>
+        <Text
+          aria-live="polite"
+          variant="headline"
+          maxScale={MONTH_MAX_SCALE}
+          align="center"
+          style={styles.value}
+        >
           {formatMonth(value)}
         </Text>
         <IconButton
@@ -48,5 +58,6 @@ export function MonthField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  // Takes the box's gaps, since the arrows' touch targets already have a margin.
+  value: { flex: 1, marginHorizontal: -SPACING.sm },
 });
