@@ -15,11 +15,11 @@ export const onboarding: typeof turkishOnboarding = {
   salary: {
     title: 'Your salary',
     description: 'A salary and a start date are enough.',
-    startDateRequired: 'Choose your start date to continue.',
+    startDateRequired: 'Choose your start date too.',
   },
   overtime: {
     title: 'Overtime pay',
-    description: 'Most workplaces use these multipliers. If you are not sure, leave them as they are.',
+    description: 'Most workplaces use these multipliers. Keep them if you are not sure.',
   },
   details: {
     title: 'Last details',
@@ -47,8 +47,8 @@ export const profile: typeof turkishProfile = {
     unavailable: 'You can still save your details; amounts appear after the update.',
   },
   belowMinWage: {
-    gross: 'This is below the gross minimum wage (%{amount}). If it is right, carry on.',
-    net: 'This is below the net minimum wage (%{amount}). If it is right, carry on.',
+    gross: 'This is below the gross minimum wage (%{amount}). Continue if it is right.',
+    net: 'This is below the net minimum wage (%{amount}). Continue if it is right.',
   },
   employmentStart: 'Start date',
   employmentStartHint: 'Your tax bracket, leave and severance count from this date.',
@@ -65,7 +65,7 @@ export const profile: typeof turkishProfile = {
   hourlyNet: 'You take home %{amount} for one hour.',
   unusedMultiplier: 'Not used, because your workplace pays a daily wage on holidays.',
   standardHours: 'Monthly standard hours',
-  standardHoursHint: 'Your hourly rate is your salary divided by this. A 45-hour week is 225.',
+  standardHoursHint: 'Your hourly rate is your salary divided by this. Use 225 for 45 hours a week.',
   hoursUnit: 'hours',
   payslipMonth: 'Payslip month',
   previousJobHint:

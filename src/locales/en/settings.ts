@@ -6,10 +6,9 @@ export const settings: typeof turkishSettings = {
   proActive: 'Every feature is unlocked',
   saved: 'Saved',
   monthSpan: '%{first} – %{last} (%{monthCount} months)',
-  closedMonthsKeepRules:
-    'Closed months keep the old setting. The change applies to every open month, past ones included.',
+  closedMonthsKeepRules: 'Closed months keep the old setting. Every open month changes, even past ones.',
   theme: 'Theme',
-  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   language: 'Language',
   languages: { system: 'Device', tr: 'Türkçe', en: 'English' },
   haptics: 'Haptics',
@@ -78,7 +77,7 @@ export const settings: typeof turkishSettings = {
     confirmTitle: 'Delete all your data?',
     confirmMessage:
       'Your profile, salary history and every month are permanently deleted from this phone. Pro and any backups you made are kept.',
-    confirm: 'Delete everything',
+    confirm: 'Delete all',
     done: 'All your data was deleted',
     failed: 'Could not delete your data; your records are still here. Try again.',
   },

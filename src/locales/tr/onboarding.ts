@@ -13,7 +13,7 @@ export const onboarding = {
   salary: {
     title: 'Maaşın',
     description: 'Maaşın ve işe giriş tarihin yeterli.',
-    startDateRequired: 'Devam etmek için işe giriş tarihini seç.',
+    startDateRequired: 'İşe giriş tarihini de seç.',
   },
   overtime: {
     title: 'Mesai ücretin',

@@ -57,7 +57,7 @@ export const settings = {
     count: { one: '%{count} bordroyla eşitlendi', other: '%{count} bordroyla eşitlendi' },
     emptyTitle: 'Vergin bordronla tutsun',
     explanation:
-      'Vergi dilimin yıl başından beri kazandığına bağlı. Buraya girmediğin mesai ya da primin varsa bordrondaki kümülatif matrahı ekle.',
+      'Vergi dilimin yıl başından beri kazandığına bağlı. Uygulamaya girmediğin mesai ya da primin varsa bordrondaki kümülatif matrahı ekle.',
     listTitle: 'Bordrodan girdiklerin',
     listHint: 'Her tutar bizim hesabımızın yerini alır; o yılın sonraki ayları bu tutardan devam eder.',
     add: 'Matrah ekle',

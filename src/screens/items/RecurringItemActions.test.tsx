@@ -30,13 +30,13 @@ test('changes one month by default', async () => {
 test("changes every month by default in the item's first month", async () => {
   await openPremium(createRecords({ recurringItems: [createRecurringItem(1, '2027-03')] }));
 
-  expect(screen.getByRole('radio', { name: /^From this month on/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name: /^From this month/ })).toBeChecked();
 });
 
 test('changes the item from the month on', async () => {
   const app = await openPremium(USUAL_RECORDS);
 
-  await press(/^From this month on/, 'radio');
+  await press(/^From this month/, 'radio');
   await enterText('Amount', '5000');
   await press('Save');
 
@@ -51,7 +51,7 @@ test("puts a skipped month back with that month's own amount", async () => {
 
   await press(/^Skip this month/);
   await press('Skipped this month');
-  await press('Put back in this month');
+  await press('Include this month');
 
   expect(await app.readRecords()).toEqual(OVERRIDDEN_RECORDS);
 });
@@ -59,12 +59,12 @@ test("puts a skipped month back with that month's own amount", async () => {
 test('resets a changed month to the usual values', async () => {
   const app = await openPremium(OVERRIDDEN_RECORDS);
 
-  await press('Go back to the usual values');
+  await press('Reset to the usual values');
 
   expect(await app.readRecords()).toEqual(USUAL_RECORDS);
 });
 
-test.each(['Skip this month', 'Go back to the usual values', 'Stop from this month on'])(
+test.each(['Skip this month', 'Reset to the usual values', 'Stop from this month on'])(
   'reverts "%s" with Undo',
   async (actionName) => {
     const app = await openPremium(OVERRIDDEN_RECORDS);

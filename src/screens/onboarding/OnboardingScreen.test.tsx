@@ -49,7 +49,7 @@ describe('salary step', () => {
     await enterText('Monthly salary', '67500');
     await press('Continue');
 
-    expect(await screen.findByTestId('toast')).toHaveTextContent(/Choose your start date to continue/);
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/Choose your start date too/);
   });
 
   test('refuses a start date more than a year ahead', async () => {
