@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   const getRadioProps = useRadioProps(props);
+  const hasOddOptionCount = props.options.length % 2 === 1;
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.track}>
       {props.options.map((option) => (
@@ -18,7 +19,7 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>): ReactNode {
           {...getRadioProps(option)}
           style={[
             styles.segment,
-            option.detail !== undefined && styles.detailedSegment,
+            hasOddOptionCount && styles.stackedSegment,
             option.value === props.value && styles.selected,
           ]}
         >
@@ -47,6 +48,7 @@ const useStyles = createStyles(({ colors, hasLargeText }) => ({
   segment: {
     flexGrow: 1,
     flexBasis: hasLargeText ? 'auto' : 0,
+    minWidth: hasLargeText ? '50%' : 0,
     maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
@@ -54,6 +56,7 @@ const useStyles = createStyles(({ colors, hasLargeText }) => ({
     paddingVertical: 6,
     borderRadius: RADII.control - 1,
   },
-  detailedSegment: hasLargeText ? { flexBasis: '100%' } : {},
+  // With large text, segments wrap two to a row, or one if pairs would leave a remainder.
+  stackedSegment: hasLargeText ? { flexBasis: '100%' } : {},
   selected: { backgroundColor: colors.thumb, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
 }));

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
 import { type Hue, RADII, SPACING } from '../theme/tokens';
@@ -11,16 +11,19 @@ interface StatTileProps {
   hue: Hue;
   value: string;
   label: string;
+  /** Tiles with short content are equally wide when this is close to their share of the row. */
+  minWidth?: DimensionValue;
 }
 
-export const StatTile = memo(function StatTile({ icon, hue, value, label }: StatTileProps): ReactNode {
+export const StatTile = memo(function StatTile(props: StatTileProps): ReactNode {
+  const { icon, hue, value, label, minWidth = '17%' } = props;
   const { colors, hasLargeText } = useTheme();
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, hasLargeText && styles.wideTile, { backgroundColor: colors[hue].tint }]}
+      style={[styles.tile, { minWidth: hasLargeText ? '48%' : minWidth, backgroundColor: colors[hue].tint }]}
     >
       <View style={styles.valueRow}>
         <Icon name={icon} size={15} color={hue} />
@@ -41,7 +44,6 @@ export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '17%', alignItems: 'center', padding: 7, borderRadius: RADII.button },
-  wideTile: { minWidth: '48%' },
+  tile: { flexGrow: 1, alignItems: 'center', padding: 7, borderRadius: RADII.button },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -44,6 +44,7 @@ export function LeaveSummary({ balance }: { balance: LeaveBalance }): ReactNode 
             key={key}
             icon={icon}
             hue={hue}
+            minWidth="30%"
             label={t(`reference.leave.${key}`)}
             value={String(Math.max(0, balance[`${key}DayCount`]))}
           />
