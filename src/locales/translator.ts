@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
 
+import { HOLIDAY_NAME_SEPARATOR } from '../payroll/holidays';
 import type { ItemFields } from '../payroll/types';
 import { createDateFormat, type DateFormat } from './dateFormat';
 import { en } from './en';
@@ -29,9 +30,6 @@ export interface Translator extends NumberFormat, DateFormat {
   formatHolidayName(turkishName: string): string;
   formatCategory(item: Pick<ItemFields, 'kind' | 'category'>): string;
 }
-
-/** Two holidays on one date share a name, joined by this separator. */
-const HOLIDAY_NAME_SEPARATOR = ' / ';
 
 const MAX_CACHED_MESSAGE_COUNT = 2_000;
 

@@ -7,9 +7,11 @@ export interface HolidayPeriod extends Holiday {
   dayCount: number;
 }
 
-/** The tables have one entry per date, which joins the names of coinciding holidays. */
+/** The tables have one entry per date, which joins the names of coinciding holidays with this. */
+export const HOLIDAY_NAME_SEPARATOR = ' / ';
+
 function splitCoincidingHolidays(holiday: Holiday): Holiday[] {
-  return holiday.name.split(' / ').map((name) => ({ ...holiday, name }));
+  return holiday.name.split(HOLIDAY_NAME_SEPARATOR).map((name) => ({ ...holiday, name }));
 }
 
 export function listHolidayPeriods(tables: TaxTables, year: number): HolidayPeriod[] {
