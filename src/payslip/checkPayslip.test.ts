@@ -1,4 +1,5 @@
 import { DEMO_RECORDS } from '../../dev/demo/demoRecords';
+import { createRecords } from '../../dev/demo/recordBuilders';
 import { createAlteredMonths } from '../../test/alteredMonths';
 import { createRandom, createRandomMonth, LAYOUTS, printPayslip } from '../../test/randomMonths';
 import { TEST_CONTEXT } from '../../test/testContext';
@@ -237,6 +238,13 @@ test('accepts a cumulative base that is printed before the month', () => {
   const check = checkPayslip(MARCH, { ...CORRECT_SLIP, cumulativeBaseEnd: MARCH.opening.cumulativeBase });
 
   expect(check).toMatchObject({ verdict: { kind: 'matches' }, findings: [] });
+});
+
+test('finds a cumulative base that lacks one month when it changes the income tax', () => {
+  const may = new Ledger(createRecords(), TEST_CONTEXT.tables).findCalculation('2027-05');
+  const slip = printPayslip(changeCumulativeBase(may, may.opening.cumulativeBase - may.result.taxBase));
+
+  expect(listCauseKinds(checkPayslip(may, slip))).toEqual(['cumulativeBase']);
 });
 
 test('terminates on arbitrary amounts', () => {

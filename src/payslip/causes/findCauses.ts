@@ -87,7 +87,7 @@ export function findCauses(app: MonthCalculation, slip: SlipAmounts): CauseSearc
   // Two printed lines give the cumulative base directly. It goes first because a net salary's gross depends on it.
   const baseCandidate = slip.taxBase === undefined ? undefined : findCumulativeBaseCandidate(app, slip);
   if (baseCandidate !== undefined) {
-    findings.push({ cause: baseCandidate.cause, originKey: 'cumulativeBaseEnd', alternatives: [] });
+    findings.push({ cause: baseCandidate.cause, originKey: baseCandidate.originKeys[0]!, alternatives: [] });
     calculation = baseCandidate.calculation;
   }
 

@@ -2,7 +2,7 @@ import { getMonthNumber, getYear, listMonthsInYear, type MonthKey } from '../../
 import { calculateBracketTax, calculateMinWageTax } from '../../payroll/incomeTax';
 import { type Kurus, MAX_AMOUNT } from '../../payroll/money';
 import type { MonthCalculation, MonthInput } from '../../payroll/types';
-import { exceedsTolerance, type SlipAmounts } from '../comparison';
+import { exceedsTolerance, getDifference, type SlipAmounts } from '../comparison';
 import { type Candidate, RANKS } from './cause';
 import { changeCumulativeBase, changeGrossTotal, changeInput } from './recalculate';
 
@@ -10,11 +10,14 @@ function estimateTaxBase(app: MonthCalculation, slip: SlipAmounts): Kurus {
   return slip.taxBase ?? changeGrossTotal(app, slip.grossTotal ?? app.result.grossTotal).result.taxBase;
 }
 
+function differsInTax({ result }: MonthCalculation, slip: SlipAmounts): boolean {
+  return exceedsTolerance(getDifference(result, slip, 'incomeTax') ?? 0);
+}
+
 /** Returns the month on the payslip's printed cumulative base, or undefined if that base is the app's. */
 export function findCumulativeBaseCandidate(app: MonthCalculation, slip: SlipAmounts): Candidate | undefined {
   const appBase = app.opening.cumulativeBase;
-  // An amount equal to `appBase` is most likely the base before the month, and adopting it would drop a month.
-  if (slip.cumulativeBaseEnd === undefined || !exceedsTolerance(slip.cumulativeBaseEnd - appBase)) {
+  if (slip.cumulativeBaseEnd === undefined) {
     return undefined;
   }
   const slipBase = slip.cumulativeBaseEnd - estimateTaxBase(app, slip);
@@ -22,11 +25,17 @@ export function findCumulativeBaseCandidate(app: MonthCalculation, slip: SlipAmo
     return undefined;
   }
   const cumulativeBase = Math.max(0, slipBase);
+  const calculation = changeCumulativeBase(app, cumulativeBase);
+  // An amount equal to `appBase` is the base before the month, unless the tax shows that it lacks a month.
+  const equalsAppBase = !exceedsTolerance(slip.cumulativeBaseEnd - appBase);
+  if (equalsAppBase && (!differsInTax(app, slip) || differsInTax(calculation, slip))) {
+    return undefined;
+  }
   return {
     cause: { kind: 'cumulativeBase', appBase, slipBase: cumulativeBase },
-    calculation: changeCumulativeBase(app, cumulativeBase),
+    calculation,
     rank: RANKS.whole,
-    originKeys: ['cumulativeBaseEnd'],
+    originKeys: [equalsAppBase ? 'incomeTax' : 'cumulativeBaseEnd'],
   };
 }
 
