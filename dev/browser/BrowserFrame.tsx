@@ -2,6 +2,7 @@ import type { CSSProperties, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { DEV_CHOICES, type DevOptionName, type DevOptions } from '../devOptions';
+import { useDragClickGuard } from './useDragClickGuard';
 
 const MAX_PHONE_WIDTH = 430;
 const MIN_WIDTH_FOR_CONTROLS = 800;
@@ -15,9 +16,12 @@ interface BrowserFrameProps {
 /** Limits the app to a phone's width and, in a wide window, shows the dev controls beside it. */
 export function BrowserFrame({ options, onChangeOption, children }: BrowserFrameProps): ReactNode {
   const showsControls = useWindowDimensions().width >= MIN_WIDTH_FOR_CONTROLS;
+  const dragClickGuard = useDragClickGuard();
   return (
     <div style={styles.page}>
-      <main style={styles.phone}>{children}</main>
+      <main style={styles.phone} {...dragClickGuard}>
+        {children}
+      </main>
       {showsControls && (
         <aside style={styles.controls}>
           <strong>Dev controls</strong>
