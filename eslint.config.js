@@ -29,7 +29,7 @@ function restrictImports(...patterns) {
 }
 
 module.exports = defineConfig([
-  { ignores: ['build/', 'dist/', 'android/', 'ios/', '**/.expo/', 'dev/public/', 'test-results/'] },
+  { ignores: ['build/', '**/dist/', 'android/', 'ios/', '**/.expo/', 'dev/public/', 'test-results/'] },
   expoConfig,
   {
     rules: {
