@@ -177,6 +177,15 @@ describe('against the payslip’s own gross', () => {
   });
 });
 
+test.each([
+  [1, undefined],
+  [1.25, { kind: 'rules', rules: { otMultWeekday: 1.25 } }],
+])('offers a weekday multiplier of %d for adoption only if it can be lawful', (slipMultiplier, expected) => {
+  const cause = { kind: 'multiplier', type: 'weekday', slipMultiplier };
+
+  expect(findAdoptableSetting({ cause, originKey: 'overtimeTotal' }, '2027-03')).toEqual(expected);
+});
+
 describe('with few lines', () => {
   test('offers no base to adopt when only the tax suggests another one', () => {
     const slip = printPayslip(changeCumulativeBase(MARCH, toKurus(260_000)), [

@@ -4,6 +4,9 @@ import { MULTIPLIER_KEYS } from '../payroll/profile';
 import type { Salary, WorkplaceRules } from '../payroll/types';
 import type { Explanation } from './causes/findCauses';
 
+/** The rate for extra hours below 45 a week (Labour Law 4857, Art. 41). Adopting less would hide an underpayment. */
+const MIN_LAWFUL_MULTIPLIER = 1.25;
+
 /** A setting of the app with the value that a payslip implies. */
 export type Setting =
   | { kind: 'rules'; rules: Partial<WorkplaceRules> }
@@ -20,7 +23,9 @@ export function findAdoptableSetting(
   }
   switch (cause.kind) {
     case 'multiplier':
-      return { kind: 'rules', rules: { [MULTIPLIER_KEYS[cause.type]]: cause.slipMultiplier } };
+      return cause.type !== 'holiday' && cause.slipMultiplier < MIN_LAWFUL_MULTIPLIER
+        ? undefined
+        : { kind: 'rules', rules: { [MULTIPLIER_KEYS[cause.type]]: cause.slipMultiplier } };
     case 'rule':
       return { kind: 'rules', rules: { [cause.rule.key]: cause.rule.value } };
     case 'salary':
