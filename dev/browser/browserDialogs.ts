@@ -12,19 +12,23 @@ function createElement<Tag extends keyof HTMLElementTagNameMap>(
 }
 
 const BUTTON_STYLE =
-  'flex:1;min-height:44px;border:0;border-radius:12px;background:#E9E9EE;font:15px Inter_600SemiBold';
+  'flex:1;min-height:44px;border:0;border-radius:12px;background:light-dark(#E9E9EE,#2C2C2E);font:15px Inter_600SemiBold';
 
 /** `Alert` does nothing in a browser, so a modal `<dialog>` takes its role. */
 export const browserDialogs: Dialogs = {
   confirm: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>
     new Promise((resolve) => {
-      const dialog = createElement('dialog', '', 'width:250px;padding:20px;border:0;border-radius:20px');
+      const dialog = createElement(
+        'dialog',
+        '',
+        'color-scheme:light dark;width:250px;padding:20px;border:0;border-radius:20px',
+      );
       const buttons = createElement('div', '', 'display:flex;gap:8px');
-      const cancelButton = createElement('button', cancelLabel, `${BUTTON_STYLE};color:#1C1C1E`);
+      const cancelButton = createElement('button', cancelLabel, BUTTON_STYLE);
       const confirmButton = createElement(
         'button',
         confirmLabel,
-        `${BUTTON_STYLE};color:${isDestructive ? '#C21F15' : '#0060CC'}`,
+        `${BUTTON_STYLE};color:${isDestructive ? 'light-dark(#C21F15,#FF8078)' : 'light-dark(#0060CC,#64B0FF)'}`,
       );
       cancelButton.onclick = () => dialog.close();
       confirmButton.onclick = () => dialog.close('confirmed');
