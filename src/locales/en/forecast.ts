@@ -27,7 +27,7 @@ export const forecast: typeof turkishForecast = {
     sgkCarryOver: 'SGK on a bonus above the ceiling is spread over the next two months.',
   },
   table: 'Month by month',
-  gross: 'Gross %{amount}',
+  gross: 'Total gross %{amount}',
   withTables: 'On\u00A0%{year}\u00A0tables',
   substituteTables:
     'Later tax brackets and minimum wages are not available yet; the labelled months use the %{year} tables.',

@@ -29,6 +29,7 @@ export const items: typeof turkishItems = {
   dailyAmount: 'Amount per day',
   amountType: 'Is the amount gross or net?',
   monthTotal: 'Total this month',
+  unionDuesHint: 'Dues lower your tax base, so your pay falls by less.',
   grossedUp: 'Gross on the payslip',
   rate: { label: 'Is the amount monthly or daily?', monthly: 'Monthly', daily: 'Daily' },
   repeats: { title: 'Repeat every month', subtitle: 'Until you stop it' },

@@ -63,7 +63,7 @@ export const legal: typeof turkishLegal = {
     },
     lapse: {
       heading: 'Offline use and the end of Pro',
-      body: 'Pro works for 7 days without a connection, then needs one to be confirmed again. When Pro ends, none of your records are deleted, but creating or restoring a backup needs Pro.',
+      body: 'Pro works offline for 7 days; then go online to confirm it. When Pro ends, none of your records are deleted, but creating or restoring a backup needs Pro.',
     },
   },
 };

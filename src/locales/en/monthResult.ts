@@ -22,7 +22,7 @@ export const monthResult: typeof turkishMonthResult = {
     overtimeLimit:
       'Your overtime this year is %{hours}; the legal limit is %{limit} a year. All of it is counted.',
     garnishmentLimit:
-      'The garnishment exceeds a quarter of your net pay (%{amount}). Only alimony may go above that.',
+      'The garnishment exceeds %{amount}, a quarter of your net pay. Only alimony may go above that.',
   },
   rules: {
     basePay: 'Salary ÷ 30 × days',

@@ -44,7 +44,7 @@ export const payroll: typeof turkishPayroll = {
     minWageTaxExemption: 'Minimum wage exemption',
     incomeTax: 'Income tax',
     stampDuty: 'Stamp duty',
-    pensionContribution: 'Pension (auto-enrolment)',
+    pensionContribution: 'Pension (BES)',
     otherDeductions: 'Other deductions',
     net: 'Net take-home',
   },

@@ -61,7 +61,7 @@ export const payslip: typeof turkishPayslip = {
     chooseTitle: 'The file holds several payslips. Which one should be checked?',
     unknownPeriod: 'Period not found',
     pages: 'Page %{pages}',
-    chooseFile: 'Choose a file again',
+    chooseFile: 'Choose another file',
     chooseAnother: 'Choose another way',
     errors: {
       noText: {
@@ -149,7 +149,8 @@ export const payslip: typeof turkishPayslip = {
     },
     adopted: 'Setting updated and month recalculated',
     splitTitle: 'Same gross, different split',
-    split: 'The payslip spreads your earnings over its lines differently. What you take home is unaffected.',
+    split:
+      'The payslip spreads your earnings over its lines differently. This alone does not change your take-home.',
     inconsistentTitle: 'The payslip may have a calculation error',
     inconsistentLine: '%{line}: the payslip’s own amounts give %{expected}, but it shows %{printed}.',
     inconsistentNote: 'An exemption or allowance that the app does not know of can also cause this.',

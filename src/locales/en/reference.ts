@@ -12,7 +12,7 @@ export const reference: typeof turkishReference = {
     used: 'Used',
     remaining: 'Remaining',
     progress: 'Share of leave remaining',
-    startsTitle: 'Your annual leave starts on',
+    startsTitle: 'You qualify for annual leave on',
     startsHint: 'You earn %{days} of leave when you complete your first year.',
     usedInAdvance: 'Taken in advance',
     planned: 'Planned leave',
@@ -60,7 +60,7 @@ export const reference: typeof turkishReference = {
     mealSgk: 'For SGK',
     mealSource: 'Income Tax General Communiqué no. %{number}; Law 5510, Article 80.',
     severance: 'Severance pay',
-    severanceCeiling: 'Ceiling per year',
+    severanceCeiling: 'Ceiling per year worked',
     severanceSource: 'Circulars of the Ministry of Treasury and Finance.',
     from: 'from %{date}',
     statuses: {

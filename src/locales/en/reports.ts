@@ -15,7 +15,7 @@ export const reports: typeof turkishReports = {
   estimateNote: 'Estimated months have no entries, so they use your salary and recurring items.',
   breakdown: 'From gross to net',
   forecast: { title: 'Forecast', hint: 'Next 12 months' },
-  severance: { title: 'Severance', hint: 'If you left today' },
+  severance: { title: 'Severance', hint: 'If let go today' },
   overtime: {
     title: 'Yearly overtime',
     remaining: '%{hours} left before the legal limit.',

@@ -37,7 +37,7 @@ export const severance: typeof turkishSeverance = {
   minimumNet: 'Net amount (at least)',
   severanceFormula: '%{amount} × %{days} days ÷ 365',
   noticeFormula: '%{amount} ÷ 30 × %{days} days',
-  severanceFootnote: 'Each year earns 30 days’ pay. Only stamp duty is deducted.',
+  severanceFootnote: 'Each year earns 30 days’ pay, up to the ceiling. Only stamp duty is deducted.',
   noticePeriod: 'Notice period',
   weeks: '%{count} weeks',
   noticeFootnote:

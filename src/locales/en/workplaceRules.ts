@@ -39,7 +39,7 @@ export const workplaceRules: typeof turkishWorkplaceRules = {
     title: 'Public holiday pay',
     question: 'How is work on a public holiday paid?',
     explanation:
-      'Some workplaces multiply your hours. Others pay one daily wage however long you work, and count hours beyond 7.5 as weekday overtime. On a half-day holiday, both the wage and the hours are halved.',
+      'Some workplaces multiply your hours. Others pay one daily wage for up to 7.5 hours and count the rest as weekday overtime. On a half-day holiday, both the wage and the hours are halved.',
     scenario: 'Example: working 7.5 hours on a holiday',
     values: { multiplier: 'By the hour, with the multiplier', dailyWage: 'One daily wage per day' },
   },
@@ -61,7 +61,7 @@ export const workplaceRules: typeof turkishWorkplaceRules = {
     explanation:
       'Some payrolls count every month as 30 days, and others use its real length. If one missing day in a 31-day month shows 29 days on your payslip, it is the first; if it shows 30, the second.',
     scenario: 'Example: missing 1 day in a 31-day month',
-    values: { thirtyDay: '30 days, every month', calendar: 'The days in that month' },
+    values: { thirtyDay: 'A 30-day month', calendar: 'The days in that month' },
   },
   netContractBasis: {
     title: 'Overtime on net pay',
@@ -75,7 +75,7 @@ export const workplaceRules: typeof turkishWorkplaceRules = {
     title: 'Tax exemption',
     question: 'From which month is the minimum wage exemption counted?',
     explanation:
-      'Pay up to the minimum wage is free of tax, and this relief grows as the year goes on. It matters only in the year you were hired: some payroll programs count from January, others from your first month.',
+      'Pay up to the minimum wage is free of tax, and this relief grows as the year goes on. This setting matters only in the year you were hired: some payroll programs count from January, others from your first month.',
     scenario: 'Example: December, had you started in July',
     values: { calendarYear: 'From January', hireMonth: 'From my first month' },
   },

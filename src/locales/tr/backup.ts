@@ -36,7 +36,7 @@ export const backup = {
   export: {
     title: 'Yedek al',
     warningTitle: 'Unutulan parola kurtarılamaz',
-    warning: 'Parolasız bu yedeği biz dahil kimse açamaz. Parolanı güvenli bir yere not et.',
+    warning: 'Parola olmadan bu yedeği biz dahil kimse açamaz. Parolanı güvenli bir yere not et.',
     submit: 'Şifrele ve paylaş',
     progress: 'Yedeğin şifreleniyor',
     done: 'Yedek oluşturuldu',

@@ -48,7 +48,7 @@ export const common = {
   },
   startup: {
     databaseTitle: 'Kayıtların açılamadı',
-    databaseMessage: 'Hiçbir kaydın silinmedi. Yer aç, uygulamayı güncelle ve tekrar dene.',
+    databaseMessage: 'Hiçbir kaydın silinmedi. Telefonunda yer aç, uygulamayı güncelle ve tekrar dene.',
     crashTitle: 'Bir şeyler ters gitti',
     crashMessage: 'Kayıtların yerinde duruyor. Sorun sürerse uygulamayı kapatıp yeniden aç.',
   },

@@ -25,10 +25,10 @@ export const forecast = {
     sgkCarryOver: 'SGK tavanını aşan prim ve ikramiyenin kesintisi iki ay sonrasına kadar sarkıyor.',
   },
   table: 'Ay ay',
-  gross: 'Brüt %{amount}',
+  gross: 'Toplam brüt %{amount}',
   withTables: '%{year}\u00A0tablolarıyla',
   substituteTables:
-    'Sonraki yılın vergi dilimleri ve asgari ücreti henüz belli değil; işaretli aylarda %{year} tabloları kullanıldı.',
+    'Sonraki yılın vergi dilimleri ve asgari ücreti henüz belli değil; o yılın aylarında %{year} tabloları kullanıldı.',
   netContract: 'Maaşın net olduğu için dilim farkı maaşına değil, mesai ve brüt ek ödemelerine yansır.',
   averages: 'Kullanılan aylık ortalamalar',
   averagedMonths: 'Kapalı aylardan: %{months}.',

@@ -1,5 +1,5 @@
 export const items = {
-  totalEffect: '%{month} · eline geçene etkisi',
+  totalEffect: '%{month} · netine etkisi',
   total: 'Toplam',
   backToMonth: 'Takvime dön',
   sections: { earning: 'Ek ödemeler', deduction: 'Kesintiler' },
@@ -26,6 +26,7 @@ export const items = {
   dailyAmount: 'Günlük tutar',
   amountType: 'Tutar brüt mü, net mi?',
   monthTotal: 'Bu ayın toplamı',
+  unionDuesHint: 'Aidat vergi matrahından düşüldüğü için netin daha az azalır.',
   grossedUp: 'Bordrodaki brüt tutar',
   rate: { label: 'Tutar aylık mı, günlük mü?', monthly: 'Aylık', daily: 'Günlük' },
   repeats: { title: 'Her ay tekrarla', subtitle: 'Sen durdurana kadar' },
@@ -52,7 +53,7 @@ export const items = {
     onwardHint: 'Önceki ve kapalı aylar değişmez',
   },
   skippedNotice: '%{month} için atlandı. Bu ayın hesabına katılmıyor.',
-  skip: 'Bu ay atla',
+  skip: 'Bu ayı atla',
   skipHint: 'Diğer aylar değişmez',
   unskip: 'Bu aya geri ekle',
   reset: 'Her ayki hâline döndür',

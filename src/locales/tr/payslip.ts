@@ -16,7 +16,7 @@ export const payslip = {
     manualDetail: 'Tutarları kendin yaz',
     openFailed: 'Açılamadı. Tekrar dene ya da başka bir yol seç.',
     cameraDeniedTitle: 'Kamera izni kapalı',
-    cameraDenied: 'Galeriden fotoğraf ya da PDF seçebilirsin. Kamera için telefonunun ayarlarından izin ver.',
+    cameraDenied: 'PDF ya da galeriden fotoğraf seçebilirsin. Kamera için telefonunun ayarlarından izin ver.',
     openSettings: 'Telefon ayarlarını aç',
     saved: 'Kayıtlı kontroller',
     savedEmptyTitle: 'Henüz kayıtlı kontrol yok',
@@ -50,7 +50,7 @@ export const payslip = {
     page: 'Sayfa %{number} / %{total}',
     onDevice: 'Bordron bu telefondan çıkmaz.',
     passwordTitle: 'Bu PDF şifreli',
-    passwordMessage: 'Şifre çoğu zaman T.C. kimlik numaranın bir bölümüdür. Emin değilsen işyerine sor.',
+    passwordMessage: 'Şifre çoğu zaman T.C. kimlik numaranın bir bölümüdür. Emin değilsen iş yerine sor.',
     password: 'PDF şifresi',
     passwordHint: 'Şifre saklanmaz.',
     passwordIncorrect: 'Şifre yanlış. Tekrar dene.',
@@ -114,7 +114,7 @@ export const payslip = {
   result: {
     short: 'Bordroda eksik görünen',
     over: 'Bordroda fazla görünen',
-    matches: 'Bordron hesabınla tutuyor',
+    matches: 'Bordron hesabınla uyuşuyor',
     matchesWithoutNet: 'Karşılaştırılan satırlar tutuyor',
     linesDiffer: 'Bazı satırlar farklı',
     netMatches: 'Net ödeme aynı.',
@@ -140,7 +140,7 @@ export const payslip = {
     },
     adopt: 'Bordrodaki değeri kullan',
     adoptNotes: {
-      rules: 'Sözleşmene ve işyerinin uygulamasına uyuyorsa ayarını güncelle.',
+      rules: 'Sözleşmene ve iş yerinin uygulamasına uyuyorsa ayarını güncelle.',
       salary: 'Maaşın gerçekten buysa bu aydan itibaren geçerli olur.',
       cumulativeBase: 'Önceki ayları eksiksiz girmediysen doğrusu büyük olasılıkla bordrodakidir.',
     },
@@ -153,7 +153,7 @@ export const payslip = {
     unexplainedTitle: 'Farkın nedeni bulunamadı',
     partlyUnexplainedTitle: 'Bazı farklar açıklanamadı',
     unexplained:
-      'Açıklanamayan: %{lines}. İşyerine sormadan önce tutarları ve o ayki kayıtlarını gözden geçir.',
+      'Açıklanamayan: %{lines}. İş yerine sormadan önce tutarları ve o ayki kayıtlarını gözden geçir.',
     netOnly: 'Yalnızca net tutardan nedeni söylemek mümkün değil. Brüt toplamı ve diğer satırları da gir.',
     noEntries:
       'Bu ay için mesai, izin ya da ek ödeme girmedin; karşılaştırma yalnızca maaşına ve düzenli kalemlerine göre.',

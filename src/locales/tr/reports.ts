@@ -13,11 +13,11 @@ export const reports = {
   estimateNote: 'Tahmini aylarda kayıt yok; maaşa ve düzenli kalemlere göre hesaplandı.',
   breakdown: 'Brütten nete',
   forecast: { title: 'Maaş tahmini', hint: 'Gelecek 12 ay' },
-  severance: { title: 'Kıdem ve ihbar', hint: 'Bugün ayrılsan' },
+  severance: { title: 'Kıdem ve ihbar', hint: 'Bugün çıkarılsan' },
   overtime: {
     title: 'Yıllık mesai',
     remaining: 'Yasal sınıra %{hours} kaldı.',
-    exceeded: 'Yasal sınırı %{hours} aştın. Sınırın üstündeki mesainin de ödenmesi gerekir.',
+    exceeded: 'Yasal sınır %{hours} aşıldı. Sınırın üstündeki mesainin de ödenmesi gerekir.',
   },
   emptyYear: {
     future: { title: '%{year} henüz başlamadı', message: 'Aylar geldikçe özetin burada oluşacak.' },

@@ -3,7 +3,7 @@ export const severance = {
   total: 'Toplam net',
   atLeast: 'En az',
   fixFields: 'İşaretli alanı düzelt.',
-  entitlement: 'Hak kazanman işin nasıl bittiğine bağlı; istifada çoğunlukla ödenmez.',
+  entitlement: 'Tazminat hakkın, işten nasıl ayrıldığına bağlı; istifada çoğunlukla ödenmez.',
   severancePay: 'Kıdem tazminatı',
   noticePay: 'İhbar tazminatı',
   severanceShort: 'Kıdem',
@@ -35,7 +35,8 @@ export const severance = {
   minimumNet: 'Net tutar (en az)',
   severanceFormula: '%{amount} × %{days} gün ÷ 365',
   noticeFormula: '%{amount} ÷ 30 × %{days} gün',
-  severanceFootnote: 'Her yıl için 30 günlük ücret ödenir. Yalnızca damga vergisi kesilir.',
+  severanceFootnote:
+    'Her yıl için, tavanı aşmamak üzere 30 günlük ücret ödenir. Yalnızca damga vergisi kesilir.',
   noticePeriod: 'İhbar süresi',
   weeks: '%{count} hafta',
   noticeFootnote:

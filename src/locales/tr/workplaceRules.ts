@@ -49,8 +49,8 @@ export const workplaceRules = {
     title: 'Eksik gün hesabı',
     question: 'Eksik günün olunca ay kaç gün sayılıyor?',
     explanation:
-      'Bazı bordrolar her ayı 30 gün sayar, bazıları ayın gerçek gün sayısından düşer. 31 çeken bir ayda bir gün gelmediğinde bordronda 29 gün yazıyorsa ilki, 30 gün yazıyorsa ikincisi geçerli.',
-    scenario: 'Örnek: 31 çeken ayda 1 gün gelmezsen',
+      'Bazı bordrolar her ayı 30 gün sayar, bazıları ayın gerçek gün sayısından düşer. 31 günlük bir ayda bir gün gelmediğinde bordronda 29 gün yazıyorsa ilki, 30 gün yazıyorsa ikincisi geçerli.',
+    scenario: 'Örnek: 31 günlük bir ayda 1 gün gelmezsen',
     values: { thirtyDay: 'Her ay 30 gün', calendar: 'Ayın gerçek gün sayısı' },
   },
   netContractBasis: {

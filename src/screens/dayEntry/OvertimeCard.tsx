@@ -56,7 +56,7 @@ export function OvertimeCard({ draft, hours, error, rules, onChange }: OvertimeC
           icon="remove"
           size={50}
           label={t('dayEntry.decrease')}
-          isDisabled={hours === LIMITS.hours.min}
+          isDisabled={error !== undefined || hours === LIMITS.hours.min}
           onPress={() => step(-1)}
         />
         <View style={styles.value}>
@@ -103,7 +103,7 @@ export function OvertimeCard({ draft, hours, error, rules, onChange }: OvertimeC
           icon="add"
           size={50}
           label={t('dayEntry.increase')}
-          isDisabled={hours === LIMITS.hours.max}
+          isDisabled={error !== undefined || hours === LIMITS.hours.max}
           onPress={() => step(1)}
         />
       </View>

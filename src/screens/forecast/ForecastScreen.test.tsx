@@ -76,8 +76,8 @@ test('applies a tried raise from the chosen month', async () => {
   await enterText('Raise', '%20');
   await press('Next month');
 
-  expect(getRow('2027-04').getByText('Gross ₺67,500')).toBeOnTheScreen();
-  expect(getRow('2027-05').getByText('Gross ₺81,000')).toBeOnTheScreen();
+  expect(getRow('2027-04').getByText('Total gross ₺67,500')).toBeOnTheScreen();
+  expect(getRow('2027-05').getByText('Total gross ₺81,000')).toBeOnTheScreen();
 });
 
 test('applies tried overtime hours in place of the average', async () => {
@@ -85,7 +85,7 @@ test('applies tried overtime hours in place of the average', async () => {
 
   await enterText('Weekday', '10');
 
-  expect(getRow('2027-04').getByText('Gross ₺74,000')).toBeOnTheScreen();
+  expect(getRow('2027-04').getByText('Total gross ₺74,000')).toBeOnTheScreen();
 });
 
 test('shows what a tried raise adds in total', async () => {
@@ -110,7 +110,7 @@ test('returns to the saved salary when the scenario is closed', async () => {
 
   await press('Close the scenario');
 
-  expect(getRow('2027-04').getByText('Gross ₺67,500')).toBeOnTheScreen();
+  expect(getRow('2027-04').getByText('Total gross ₺67,500')).toBeOnTheScreen();
 });
 
 test('shows an error at the field and no difference for hours out of range', async () => {

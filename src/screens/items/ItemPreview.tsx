@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../components/ListCard';
 import { NetEffectRow } from '../../components/NetEffectRow';
+import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import { useTranslator } from '../../hooks/useTranslator';
 import type { MonthKey } from '../../payroll/dates';
@@ -22,6 +23,7 @@ export function ItemPreview({ ledger, month, fields, editedItem }: ItemPreviewPr
   const { t, formatMoney, formatDayCount } = useTranslator();
   const { amount, effect } = previewItem(ledger, month, fields, editedItem);
   const isGrossedUp = effect !== undefined && fields.amountType === 'net';
+  const isTaxReduced = effect !== undefined && fields.category === 'unionDues' && -effect.net < amount;
   return (
     <>
       {(fields.isDailyRate || isGrossedUp) && (
@@ -44,6 +46,11 @@ export function ItemPreview({ ledger, month, fields, editedItem }: ItemPreviewPr
         </ListCard>
       )}
       <NetEffectRow testID="item-effect" effect={effect?.net} />
+      {isTaxReduced && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('items.unionDuesHint')}
+        </Text>
+      )}
     </>
   );
 }

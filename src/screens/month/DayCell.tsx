@@ -10,24 +10,28 @@ import { createStyles, useTintStyles } from '../../theme/theme';
 import { RADII } from '../../theme/tokens';
 import type { DayMark } from './dayMarks';
 
+const MAX_HOURS_TEXT_LENGTH = 7;
+
 export interface DayCellSettings {
   openDay: (date: DateKey) => void;
   openRange: (firstDate: DateKey) => void;
-  /** The longest hours text that fits a cell with its unit. */
-  maxHoursTextLength: number;
+  /** False when the cells are too narrow for the unit of their hours. */
+  hasWideCells: boolean;
 }
 
 /** Memoized on flat props, so that a save renders only the cell that changed. */
 export const DayCell = memo(function DayCell(props: DayMark & DayCellSettings): ReactNode {
   const { date, dayOfMonth, accessibilityLabel, isToday, isMuted, hasNote, hue, icon, hours } = props;
-  const { openDay, openRange, maxHoursTextLength } = props;
+  const { openDay, openRange, hasWideCells } = props;
   const { formatHoursShort, formatNumber } = useTranslator();
   const tints = useTintStyles();
   const styles = useStyles();
 
   function formatCellHours(value: number): string {
     const textWithUnit = `+${formatHoursShort(value)}`;
-    return textWithUnit.length <= maxHoursTextLength ? textWithUnit : `+${formatNumber(value)}`;
+    return hasWideCells && textWithUnit.length <= MAX_HOURS_TEXT_LENGTH
+      ? textWithUnit
+      : `+${formatNumber(value)}`;
   }
 
   return (

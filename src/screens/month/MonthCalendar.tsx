@@ -26,7 +26,7 @@ function useDayCellSettings(): DayCellSettings {
         playHaptic('selection');
         navigation.navigate('DateRange', { firstDate });
       },
-      maxHoursTextLength: hasWideCells ? 7 : 5,
+      hasWideCells,
     }),
     [navigation, playHaptic, hasWideCells],
   );

@@ -47,7 +47,7 @@ export function PlanList({ currentPlan }: { currentPlan?: Plan }): ReactNode {
   }
 
   function renderPlan(plan: Plan): ReactNode {
-    const isHighlighted = plan === 'yearly' && currentPlan === undefined;
+    const isHighlighted = plan === (awaitedPlan ?? pendingPlan ?? 'yearly') && currentPlan === undefined;
     if (products === undefined) {
       return (
         <PlanCard key={plan} plan={plan} isHighlighted={isHighlighted}>
