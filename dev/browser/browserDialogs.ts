@@ -21,7 +21,7 @@ export const browserDialogs: Dialogs = {
       const dialog = createElement(
         'dialog',
         '',
-        'color-scheme:light dark;width:250px;padding:20px;border:0;border-radius:20px',
+        'color-scheme:light dark;width:250px;padding:20px;border:1px solid #8E8E93;border-radius:20px',
       );
       const buttons = createElement('div', '', 'display:flex;gap:8px');
       const cancelButton = createElement('button', cancelLabel, BUTTON_STYLE);

@@ -8,6 +8,7 @@ import { getEarliestTableYear, getLatestTableYear } from '../payroll/projectedTa
 import type { EmptyYearReason } from '../payroll/yearSummary';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
+import { SPACING } from '../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
@@ -85,6 +86,6 @@ export function EmptyYearCard(props: EmptyYearCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // EmptyState has its own padding.
-  card: { padding: 0 },
+  // EmptyState has its own padding, of which large text leaves little at the sides.
+  card: { paddingVertical: 0, paddingHorizontal: SPACING.sm },
 });

@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   titles: { flexGrow: 1, flexBasis: '48%' },
   fullWidthTitles: { flexBasis: '100%' },
-  value: { maxWidth: '100%' },
+  value: { marginLeft: 'auto', maxWidth: '100%' },
 });

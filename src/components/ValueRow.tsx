@@ -40,7 +40,11 @@ export const ValueRow = memo(function ValueRow({
       >
         {label}
         {detail !== undefined && (
-          <Text variant="caption" color="secondary" isNested>{`  ${detail.replaceAll(' ', '\u00A0')}`}</Text>
+          <Text
+            variant="caption"
+            color="secondary"
+            isNested
+          >{`  ${detail.replace(/(\d) /g, '$1\u00A0')}`}</Text>
         )}
       </Text>
       <Text

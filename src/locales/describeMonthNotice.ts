@@ -9,7 +9,9 @@ export function describeMonthNotice(
     case 'negativeNet':
       return t(`monthResult.notices.${notice.cause}`);
     case 'belowMinWage':
-      return t('monthResult.notices.belowMinWage', { amount: formatMoney(notice.minWage) });
+      return t(`monthResult.notices.belowMinWage.${notice.salaryType}`, {
+        amount: formatMoney(notice.minWage),
+      });
     case 'overtimeLimit':
       return t('monthResult.notices.overtimeLimit', {
         hours: formatHours(notice.hours),

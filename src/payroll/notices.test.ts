@@ -37,7 +37,9 @@ test('notices a garnishment above a quarter of net pay', () => {
 test('compares a net salary with the net minimum wage', () => {
   const profile = { salaryType: 'net', monthlyAmount: toKurus(30_000) };
 
-  expect(listMarchNotices({ profile })).toEqual([{ type: 'belowMinWage', minWage: toKurus(36_521.1) }]);
+  expect(listMarchNotices({ profile })).toEqual([
+    { type: 'belowMinWage', minWage: toKurus(36_521.1), salaryType: 'net' },
+  ]);
 });
 
 test('names deductions as the cause of a negative net', () => {

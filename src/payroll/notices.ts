@@ -12,7 +12,7 @@ export const ANNUAL_OVERTIME_LIMIT_HOURS = 270;
 /** Notices inform the user; none of them caps an amount. */
 export type MonthNotice =
   | { type: 'negativeNet'; cause: 'deductions' | 'sgkCarryOver' }
-  | { type: 'belowMinWage'; minWage: Kurus }
+  | { type: 'belowMinWage'; minWage: Kurus; salaryType: Salary['salaryType'] }
   | { type: 'overtimeLimit'; hours: number }
   | { type: 'garnishmentLimit'; limit: Kurus };
 
@@ -39,7 +39,7 @@ export function listMonthNotices(ledger: Ledger, { input, result }: MonthCalcula
   }
   const minWage = findUnmetMinWage(input.salary, input.statutory);
   if (minWage !== undefined) {
-    notices.push({ type: 'belowMinWage', minWage });
+    notices.push({ type: 'belowMinWage', minWage, salaryType: input.salary.salaryType });
   }
   const hours = sumOvertimeHoursToDate(ledger, input.month);
   if (hours > ANNUAL_OVERTIME_LIMIT_HOURS) {

@@ -18,7 +18,11 @@ export const monthResult: typeof turkishMonthResult = {
     deductions: 'Take-home pay is negative because your deductions exceed this month’s pay.',
     sgkCarryOver:
       'Take-home pay is negative because SGK on a bonus carried over from earlier months exceeds this month’s pay.',
-    belowMinWage: 'Your salary is below the minimum wage (%{amount}). Full-time work must pay at least that.',
+    belowMinWage: {
+      gross:
+        'Your salary is below the gross minimum wage (%{amount}), the least that full-time work must pay.',
+      net: 'Your salary is below the net minimum wage (%{amount}), the least that full-time work must pay.',
+    },
     overtimeLimit:
       'Your overtime this year is %{hours}; the legal limit is %{limit} a year. All of it is counted.',
     garnishmentLimit:

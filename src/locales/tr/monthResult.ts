@@ -16,8 +16,11 @@ export const monthResult = {
     deductions: 'Kesintilerin bu ayki kazancından fazla olduğu için ele geçen tutar eksi.',
     sgkCarryOver:
       'Önceki aylardan devreden primin SGK kesintisi bu ayki kazancından fazla olduğu için ele geçen tutar eksi.',
-    belowMinWage:
-      'Maaşın asgari ücretin (%{amount}) altında. Tam zamanlı çalışıyorsan en az bu kadar almalısın.',
+    belowMinWage: {
+      gross:
+        'Maaşın brüt asgari ücretin (%{amount}) altında. Tam zamanlı çalışıyorsan maaşın bundan az olamaz.',
+      net: 'Maaşın net asgari ücretin (%{amount}) altında. Tam zamanlı çalışıyorsan maaşın bundan az olamaz.',
+    },
     overtimeLimit: 'Bu yılki mesain %{hours} oldu; yasal sınır yılda %{limit}. Hepsi hesaba katıldı.',
     garnishmentLimit:
       'İcra kesintisi net ücretinin dörtte birini (%{amount}) aşıyor. Nafaka dışında bu sınır aşılamaz.',

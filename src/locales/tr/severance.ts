@@ -18,7 +18,7 @@ export const severance = {
   grossSalary: 'Son brüt maaş',
   solvedFromNet: 'Net maaşından, çıkış ayına göre hesaplandı.',
   extras: 'Aylık düzenli ek ödemeler (brüt)',
-  extrasHint: 'Varsa yemek, yol ve yıllık ikramiyenin on ikide biri.',
+  extrasHint: 'Aylık yemek ve yol paranı yaz. Yıllık ikramiyen varsa on ikide birini ekle.',
   extrasSuggested: 'Dahil olanlar: %{names}. Yıllık ikramiyen varsa on ikide birini ekle.',
   service: 'Hizmet süresi',
   serviceUnits: {

@@ -12,12 +12,14 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { describeRefusal } from '../../locales/describeRefusal';
 import type { ScreenProps } from '../../navigation/routes';
 import { isCalculated } from '../../payroll/ledger';
+import { useTheme } from '../../theme/theme';
 import { listItemRows } from './itemRows';
 import { ItemSection } from './ItemSection';
 import { ItemsEffectCard } from './ItemsEffectCard';
 
 export function ItemsScreen({ route, navigation }: ScreenProps<'Items'>): ReactNode {
   const { month } = route.params;
+  const { hasLargeText } = useTheme();
   const ledger = useLedger();
   const translator = useTranslator();
   const { t, formatMonth, formatDate } = translator;
@@ -47,14 +49,14 @@ export function ItemsScreen({ route, navigation }: ScreenProps<'Items'>): ReactN
     <ButtonRow>
       <Button
         icon="add-circle"
-        label={t('items.kinds.earning')}
+        label={t(hasLargeText ? 'items.add.earning' : 'items.kinds.earning')}
         accessibilityLabel={t('items.add.earning')}
         onPress={() => navigation.navigate('ItemForm', { month, kind: 'earning' })}
       />
       <Button
         variant="tinted"
         icon="remove-circle"
-        label={t('items.kinds.deduction')}
+        label={t(hasLargeText ? 'items.add.deduction' : 'items.kinds.deduction')}
         accessibilityLabel={t('items.add.deduction')}
         onPress={() => navigation.navigate('ItemForm', { month, kind: 'deduction' })}
       />

@@ -65,13 +65,20 @@ export function RecurringItemActions({
         <ListCard>
           <ListRow
             icon="play-skip-forward"
+            titleColor="blue"
             title={t('items.skip')}
             subtitle={t('items.skipHint')}
             hasChevron={false}
             onPress={skipMonth}
           />
           {isOverridden && (
-            <ListRow icon="refresh" title={t('items.reset')} hasChevron={false} onPress={resetMonth} />
+            <ListRow
+              icon="refresh"
+              titleColor="blue"
+              title={t('items.reset')}
+              hasChevron={false}
+              onPress={resetMonth}
+            />
           )}
         </ListCard>
       )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { getValueMaxScale } from '../../../components/getValueMaxScale';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -50,7 +51,14 @@ function ComparisonRow({ line, isOrigin }: { line: PrintedLine; isOrigin: boolea
       </View>
       <View style={styles.line}>
         {values.map((value) => (
-          <Text key={value} variant="caption" color="secondary" isNumeric style={styles.value}>
+          <Text
+            key={value}
+            variant="caption"
+            color="secondary"
+            maxScale={getValueMaxScale(value)}
+            isNumeric
+            style={styles.value}
+          >
             {value}
           </Text>
         ))}
