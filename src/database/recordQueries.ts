@@ -3,14 +3,14 @@ import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { LIST_NAMES, type Records, subtractRows } from '../records/records';
 import { createListSelect, createRowsDelete, createRowsInsert } from './listQueries';
-import { profile } from './schema';
+import * as schema from './schema';
 
 const PROFILE_ID = 1;
 
 export async function readRecords(database: SqliteRemoteDatabase): Promise<Records> {
-  const { id, ...profileColumns } = getTableColumns(profile);
+  const { id, ...profileColumns } = getTableColumns(schema.profile);
   const [profiles, [listTexts]] = await Promise.all([
-    database.select(profileColumns).from(profile).where(eq(id, PROFILE_ID)),
+    database.select(profileColumns).from(schema.profile).where(eq(id, PROFILE_ID)),
     database.values<string[]>(sql`select ${sql.join(LIST_NAMES.map(createListSelect), sql`, `)}`),
   ]);
   // Every row was validated before it was written.
@@ -27,15 +27,17 @@ export async function writeDifference(
   next: Records,
 ): Promise<void> {
   if (previous.profile !== next.profile) {
-    await database.delete(profile);
+    await database.delete(schema.profile);
     if (next.profile !== null) {
-      await database.insert(profile).values({ ...next.profile, id: PROFILE_ID });
+      await database.insert(schema.profile).values({ ...next.profile, id: PROFILE_ID });
     }
   }
   for (const name of LIST_NAMES) {
     const removedRows = subtractRows<object>(previous[name], next[name]);
     if (removedRows.length > 0) {
-      await database.run(createRowsDelete(name, removedRows));
+      // A restore or Delete all data removes every row, which is faster without key conditions.
+      const isCleared = removedRows.length === previous[name].length;
+      await database.run(isCleared ? sql`delete from ${schema[name]}` : createRowsDelete(name, removedRows));
     }
     const addedRows = subtractRows<object>(next[name], previous[name]);
     if (addedRows.length > 0) {
