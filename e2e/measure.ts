@@ -48,7 +48,7 @@ export function waitUntilSettled(page) {
     while (hasChanged) {
       hasChanged = false;
       await new Promise((resolve) => setTimeout(resolve, 400));
-      await new Promise(requestIdleCallback);
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5_000 }));
     }
     observer.disconnect();
   });
