@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useTranslator } from '../hooks/useTranslator';
+import { MONTH_STATE_APPEARANCES } from '../theme/payrollAppearance';
 import { Badge } from './Badge';
-import { MONTH_STATE_APPEARANCES } from './monthStateAppearances';
 
 interface MonthStateBadgeProps {
   isClosed: boolean;

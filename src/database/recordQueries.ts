@@ -2,7 +2,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { LIST_NAMES, type Records, subtractRows } from '../records/records';
-import { createListSelect, createRowsDelete, createRowsInsert } from './listQueries';
+import { createAllListsSelect, createRowsDelete, createRowsInsert } from './listQueries';
 import * as schema from './schema';
 
 const PROFILE_ID = 1;
@@ -11,7 +11,7 @@ export async function readRecords(database: SqliteRemoteDatabase): Promise<Recor
   const { id, ...profileColumns } = getTableColumns(schema.profile);
   const [profiles, [listTexts]] = await Promise.all([
     database.select(profileColumns).from(schema.profile).where(eq(id, PROFILE_ID)),
-    database.values<string[]>(sql`select ${sql.join(LIST_NAMES.map(createListSelect), sql`, `)}`),
+    database.values<string[]>(createAllListsSelect()),
   ]);
   // Every row was validated before it was written.
   return {

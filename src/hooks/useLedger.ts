@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 
 /**
  * For screens that the navigator shows only while a profile exists. A save renders only what is visible: a tab
- * in the background catches up after the screen has settled, or when it is selected.
+ * in the background updates after the screen has settled, or when it is selected.
  */
 export function useLedger(): Ledger {
   const store = useAppStore();
@@ -19,15 +19,15 @@ export function useLedger(): Ledger {
 
   const subscribe = useCallback(
     (onChange: () => void) => {
-      let cancelCatchUp: (() => void) | undefined;
+      let cancelDeferredRender: (() => void) | undefined;
       const removeFocusListener = navigation.addListener('focus', onChange);
       const removeStoreListener = store.subscribe(() => {
         const state = navigation.getState();
         const isBackgroundTab = state?.type === 'tab' && state.routes[state.index]?.key !== routeKey;
-        cancelCatchUp?.();
+        cancelDeferredRender?.();
         if (isBackgroundTab) {
           // `onChange` would render synchronously; a state update can be a transition.
-          cancelCatchUp = deferTask(() =>
+          cancelDeferredRender = deferTask(() =>
             startTransition(() => setBackgroundRecords(store.getState().records)),
           );
         } else {
@@ -35,7 +35,7 @@ export function useLedger(): Ledger {
         }
       });
       return () => {
-        cancelCatchUp?.();
+        cancelDeferredRender?.();
         removeFocusListener();
         removeStoreListener();
       };

@@ -4,7 +4,7 @@ import { calculateMinWageTax } from './incomeTax';
 import { sumEnteredAmounts } from './items';
 import type { Kurus } from './money';
 import { isSameSalary } from './profile';
-import { type MonthCalculation, OVERTIME_TYPES, type Salary } from './types';
+import { ITEM_KINDS, type MonthCalculation, OVERTIME_TYPES, type Salary } from './types';
 
 /** A reason why a month's net pay differs from the previous month's. */
 export type ForecastCause =
@@ -66,7 +66,7 @@ function hasSgkCarryOver({ opening }: MonthCalculation): boolean {
 /** Lists the changes in items, attendance and SGK carry-over between two forecast months. */
 export function listEntryCauses(current: MonthCalculation, previous: MonthCalculation): ForecastCause[] {
   const causes: ForecastCause[] = [];
-  for (const kind of ['earning', 'deduction'] as const) {
+  for (const kind of ITEM_KINDS) {
     const difference =
       sumEnteredAmounts(current.input.items, kind) - sumEnteredAmounts(previous.input.items, kind);
     if (difference !== 0) {

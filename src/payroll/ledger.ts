@@ -33,16 +33,14 @@ export function isCalculated(month: LedgerMonth): month is CalculatedMonth {
 /** Days are indexed once per array, since most changes to the records leave the array as it is. */
 const indexDaysByMonth = memoizeByObject((days: DayEntry[]) => {
   const daysByMonth = new Map<MonthKey, DayEntry[]>();
-  let month: MonthKey | undefined;
-  let monthDays: DayEntry[] = [];
   for (const day of days) {
-    // Consecutive days are mostly in one month, so this looks a month up about once.
-    if (month === undefined || !day.date.startsWith(month)) {
-      month = getMonthKey(day.date);
-      monthDays = daysByMonth.get(month) ?? [];
-      daysByMonth.set(month, monthDays);
+    const month = getMonthKey(day.date);
+    const monthDays = daysByMonth.get(month);
+    if (monthDays === undefined) {
+      daysByMonth.set(month, [day]);
+    } else {
+      monthDays.push(day);
     }
-    monthDays.push(day);
   }
   return daysByMonth;
 });

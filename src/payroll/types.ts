@@ -13,7 +13,8 @@ export type OvertimeType = (typeof OVERTIME_TYPES)[number];
 export const EARNING_CATEGORIES = ['meal', 'transport', 'premium', 'bonus', 'other'] as const;
 export const DEDUCTION_CATEGORIES = ['advance', 'garnishment', 'pension', 'unionDues', 'other'] as const;
 export type ItemCategory = (typeof EARNING_CATEGORIES)[number] | (typeof DEDUCTION_CATEGORIES)[number];
-export type ItemKind = 'earning' | 'deduction';
+export const ITEM_KINDS = ['earning', 'deduction'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
 
 export const HOLIDAY_PAY_MODES = ['multiplier', 'dailyWage'] as const;
 export const SICK_PAY_MODES = ['unpaid', 'firstTwoDaysPaid', 'paid'] as const;

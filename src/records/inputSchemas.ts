@@ -8,6 +8,7 @@ import {
   EARNING_CATEGORIES,
   EXEMPTION_BASES,
   HOLIDAY_PAY_MODES,
+  ITEM_KINDS,
   type ItemFields,
   OVERTIME_TYPES,
   SICK_PAY_MODES,
@@ -73,7 +74,7 @@ export const dayEntrySchema = z
   .refine((day) => day.status === 'worked' || day.otHours === 0, 'otHours must be 0 unless status is worked');
 
 export const itemIdentityShape = {
-  kind: z.enum(['earning', 'deduction']),
+  kind: z.enum(ITEM_KINDS),
   category: z.enum([...EARNING_CATEGORIES, ...DEDUCTION_CATEGORIES]),
   label: z.string().max(MAX_LABEL_LENGTH).nullable(),
   amountType: z.enum(AMOUNT_TYPES),

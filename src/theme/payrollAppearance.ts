@@ -1,4 +1,5 @@
 import type { IconName } from '../components/Icon';
+import type { CalculatedMonth } from '../payroll/ledger';
 import type { DayStatus, ItemCategory } from '../payroll/types';
 import type { Hue } from './tokens';
 
@@ -14,6 +15,13 @@ export const DAY_STATUS_APPEARANCES: Record<DayStatus, Appearance> = {
   leave: { icon: 'sunny', hue: 'green' },
   sick: { icon: 'medkit', hue: 'teal' },
   missing: { icon: 'close-circle', hue: 'red' },
+};
+
+export const MONTH_STATE_APPEARANCES: Record<CalculatedMonth['state'] | 'future', Appearance> = {
+  closed: { icon: 'lock-closed', hue: 'blue' },
+  open: { icon: 'lock-open-outline', hue: 'indigo' },
+  estimated: { icon: 'ellipse-outline', hue: 'gray' },
+  future: { icon: 'time', hue: 'gray' },
 };
 
 export const CATEGORY_ICONS: Record<ItemCategory, IconName> = {

@@ -10,7 +10,7 @@ import { MAX_NOTE_LENGTH } from '../../records/fieldSchemas';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
-/** In a lower window, the sheet fits only if the note and the button share a row. */
+/** Below this window height, the sheet fits only if the note and the button share a row. */
 const MIN_HEIGHT_FOR_TWO_ROWS = 640;
 
 interface DayFormFooterProps {

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useTranslator } from '../../hooks/useTranslator';
-import type { ItemKind } from '../../payroll/types';
+import { ITEM_KINDS, type ItemKind } from '../../payroll/types';
 import { DEFAULT_CATEGORIES } from './itemDraft';
 import type { ItemForm } from './useItemForm';
-
-const KINDS: ItemKind[] = ['earning', 'deduction'];
 
 /** Switches a new item between an earning and a deduction, and keeps what was typed. */
 export function KindField({ form: { draft, setValue } }: { form: ItemForm }): ReactNode {
@@ -22,7 +20,7 @@ export function KindField({ form: { draft, setValue } }: { form: ItemForm }): Re
   return (
     <SegmentedControl
       label={t('items.kind')}
-      options={KINDS.map((value) => ({ value, label: t(`items.kinds.${value}`) }))}
+      options={ITEM_KINDS.map((value) => ({ value, label: t(`items.kinds.${value}`) }))}
       value={draft.kind}
       onChange={changeKind}
     />

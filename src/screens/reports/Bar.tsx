@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { type NumberProp, Rect } from 'react-native-svg';
 
-import { MONTH_STATE_APPEARANCES } from '../../components/monthStateAppearances';
 import type { MonthSummary } from '../../payroll/yearSummary';
+import { MONTH_STATE_APPEARANCES } from '../../theme/payrollAppearance';
 import { useTheme } from '../../theme/theme';
 
 const MAX_RADIUS = 4;

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
-import { MONTH_STATE_APPEARANCES } from '../../components/monthStateAppearances';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -13,6 +12,7 @@ import { getMonthNumber, type MonthKey } from '../../payroll/dates';
 import type { MonthSummary, PayTotals, YearSummary } from '../../payroll/yearSummary';
 import { showMonth } from '../../store/calendarSlice';
 import { useAppDispatch } from '../../store/hooks';
+import { MONTH_STATE_APPEARANCES } from '../../theme/payrollAppearance';
 import { SPACING } from '../../theme/tokens';
 
 const WHOLE_LIRA = { hideKurus: true };
